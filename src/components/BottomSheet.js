@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export function BottomSheet({ visible, title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Overlay justify="flex-end" onClose={onClose}>
+      <View style={styles.sheet(insets.bottom)}>
+        <Row style={styles.header}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+          <Column style={styles.block}>{children}</Column>
+        </ScrollView>
+        {Boolean(footer) && (
+          <Column gap="sm" style={styles.block}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sheet: (bottomInset) => ({
+    flexShrink: 1,
+    paddingBottom: bottomInset,
+    borderTopLeftRadius: theme.radius.sheet,
+    borderTopRightRadius: theme.radius.sheet,
+    backgroundColor: theme.colors.surface,
+  }),
+  header: {
+    paddingVertical: theme.spacing.sm,
+    paddingLeft: theme.spacing.xl,
+    paddingRight: theme.spacing.sm,
+  },
+  title: { flex: 1 },
+  block: { paddingHorizontal: theme.spacing.xl, paddingBottom: theme.spacing.lg },
+}));

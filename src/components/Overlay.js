@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { Modal, Platform, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { StyleSheet } from 'react-native-unistyles';
+import { FILL_STYLE, spacing, TRANSITION_DURATION_MS } from '../styles/tokens';
+
+const PANEL_STYLE = { flexShrink: 1 };
+
+/** Shows `children` over a backdrop, above the keyboard. `justify` is 'center' or 'flex-end'. */
+export function Overlay({ justify, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * spacing.xxxl }],
+  }));
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
+  }, [progress]);
+
+  return (
+    <OverlayWindow onClose={onClose}>
+      <Animated.View style={[FILL_STYLE, fadeStyle]} onAccessibilityEscape={onClose}>
+        <View style={styles.backdrop}>
+          <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+            <View style={styles.container(justify, insets.top)}>
+              <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+              <Animated.View style={[PANEL_STYLE, slideStyle]}>{children}</Animated.View>
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      </Animated.View>
+    </OverlayWindow>
+  );
+}
+
+// iOS presents one Modal at a time, and no share sheet or picker while one is closing.
+// FullWindowOverlay presents no view controller, so it has neither limit.
+function OverlayWindow({ onClose, children }) {
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  backdrop: { flex: 1, backgroundColor: theme.colors.backdrop },
+  container: (justify, topInset) => ({
+    flex: 1,
+    justifyContent: justify,
+    paddingTop: topInset + theme.spacing.md,
+  }),
+  dismissArea: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+}));

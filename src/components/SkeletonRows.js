@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Column } from './Column';
+import { ListCard } from './ListCard';
+import { Row } from './Row';
+
+export function SkeletonRows({ count = 5 }) {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')}>
+      <ListCard>
+        {Array.from({ length: count }, (_, index) => (
+          <Row key={index} align="flex-start" style={styles.row}>
+            <Column gap="sm" flex>
+              <View style={styles.placeholder('60%')} />
+              <View style={styles.placeholder('35%')} />
+            </Column>
+            <View style={styles.placeholder('18%')} />
+          </Row>
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { padding: theme.spacing.lg },
+  placeholder: (width) => ({
+    width,
+    height: theme.typography.small.fontSize,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.fill,
+  }),
+}));
