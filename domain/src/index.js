@@ -1,4 +1,5 @@
 export * from './allowance.js';
+export * from './barcode.js';
 export * from './breakdown.js';
 export * from './buyer.js';
 export * from './invoice.js';
@@ -7,7 +8,10 @@ export * from './invoiceSearch.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './period.js';
+export * from './product.js';
+export * from './productText.js';
 export * from './stockLevel.js';
+export * from './tableFile.js';
 export * from './taipeiTime.js';
 export * from './totals.js';
 export * from './typedText.js';

@@ -1,0 +1,7 @@
+import catalog from './catalog';
+import table from './table';
+
+export default {
+  ...catalog,
+  ...table,
+};

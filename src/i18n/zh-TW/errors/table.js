@@ -1,0 +1,20 @@
+export default {
+  FILE_EMPTY: '這個檔案沒有可匯入的資料。',
+  FILE_UNREADABLE: '無法讀取這個檔案。請另存為 Excel 活頁簿（.xlsx）或 CSV UTF-8 後再試一次。',
+  FILE_ENCODING_UNSUPPORTED: '檔案中有無法辨識的文字。請另存為 .xlsx 或 CSV UTF-8 後再試一次。',
+  FILE_CONTENT_TOO_LARGE: '活頁簿的內容太多。請只把要匯入的資料複製到新檔案。',
+  FILE_TOO_MANY_ROWS: '一個檔案最多 {{maxRowCount, number}} 列，請分成幾個檔案匯入。',
+  FILE_COLUMNS_MISSING: '標題列缺少這些欄位：{{columns}}。',
+  FILE_COLUMN_REPEATED: '檔案中有多個「{{column}}」欄位，請只保留一個。',
+  FILE_QUOTE_UNCLOSED: '第 {{rowNumber}} 列的引號（"）沒有成對。',
+  FILE_PASSWORD_REQUIRED: '這個檔案有密碼保護。',
+  FILE_PASSWORD_INCORRECT: '密碼不正確，無法開啟檔案。',
+  ROW_EXTRA_CELLS: '這一列的欄位比標題列多。含逗號的內容請加上引號。',
+  CELL_NOT_NUMBER: '內容不是數字。',
+  CELL_FRACTIONAL: '請使用整數，不要有小數點。',
+  CELL_NOT_BOOLEAN: '請填「是」或「否」。',
+  CELL_SCIENTIFIC_NOTATION:
+    '試算表把這個編號轉成科學記號，原本的數字已遺失。請將欄位格式設為「文字」後重新輸入。',
+  CELL_CONVERTED_TO_DATE: '試算表把這個編號轉成了日期。請將欄位格式設為「文字」後重新輸入。',
+  CELL_FORMULA_ERROR: '這個儲存格的公式有錯誤。',
+};
