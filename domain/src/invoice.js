@@ -32,14 +32,13 @@ function buildLine(cartLine, index) {
  * or an authoritative `amount`. `getInvoiceErrorCode` validates the result.
  */
 export function buildInvoice(cart, context) {
-  const { store, userId, blockId, shiftId, number, randomCode, issuedAt } = context;
+  const { store, userId, shiftId, number, randomCode, issuedAt } = context;
   const { discount, paymentMethod } = cart;
   const lines = cart.lines.map(buildLine);
   const isZeroRated = store.taxType === 'zero';
   return {
     id: cart.id,
     storeId: store.id,
-    blockId,
     userId,
     shiftId: shiftId ?? null,
     number,

@@ -7,6 +7,10 @@ function isIntegerInRange(value, min, max) {
   return Number.isInteger(value) && value >= min && value <= max;
 }
 
+function hasFieldValues(invoice, fieldValues) {
+  return Object.entries(fieldValues).every(([field, value]) => invoice[field] === value);
+}
+
 function isValidLine(line, index) {
   return (
     line.id === index + 1 &&
@@ -35,12 +39,13 @@ function getAmountsErrorCode(invoice) {
   if (!isIntegerInRange(invoice.discount, 0, Infinity)) return 'INVOICE_TOTALS_MISMATCH';
   const { lines, taxType } = invoice;
   const totals = calculateTotals({ lines, discount: getEnteredDiscount(invoice), taxType });
-  const isEqual = Object.entries(totals).every(([field, amount]) => invoice[field] === amount);
-  return isEqual ? getTotalsErrorCode(totals) : 'INVOICE_TOTALS_MISMATCH';
+  return hasFieldValues(invoice, totals) ? getTotalsErrorCode(totals) : 'INVOICE_TOTALS_MISMATCH';
 }
 
-function getBuyerErrorCode({ buyerTaxId, carrier, donationCode }) {
-  return buyerSchema.safeParse({ buyerTaxId, carrier, donationCode }).error?.issues[0].message;
+function getBuyerErrorCode(invoice) {
+  const { data: normalizedBuyer, error } = buyerSchema.safeParse(invoice);
+  if (error) return error.issues[0].message;
+  return hasFieldValues(invoice, normalizedBuyer) ? null : 'INVALID_INPUT';
 }
 
 function getCashErrorCode({ cashReceived, total }) {
