@@ -1,0 +1,29 @@
+import { createAppState } from '../src/services/device/appState';
+import { createCamera } from '../src/services/device/camera';
+import { createClock } from '../src/services/device/clock';
+import { createHaptics } from '../src/services/device/haptics';
+import { createKeepAwake } from '../src/services/device/keepAwake';
+import { createRandom } from '../src/services/device/random';
+import { createStorage } from '../src/services/device/storage';
+import { createSystemSettings } from '../src/services/device/systemSettings';
+import { createFakeHttpAdapter } from './fakes/httpAdapter';
+import { createFakeNetwork } from './fakes/network';
+import { createFakeSecureStore } from './fakes/secureStore';
+
+/** Builds `services` with a fake for each adapter that cannot run in a browser. */
+export function createBrowserServices(config, devContext) {
+  return {
+    config,
+    appState: createAppState(),
+    camera: createCamera(),
+    clock: createClock(),
+    haptics: createHaptics(),
+    httpAdapter: createFakeHttpAdapter(devContext),
+    keepAwake: createKeepAwake(),
+    network: createFakeNetwork(devContext),
+    random: createRandom(),
+    secureStore: createFakeSecureStore(),
+    storage: createStorage(),
+    systemSettings: createSystemSettings(),
+  };
+}

@@ -1,0 +1,15 @@
+import { format } from 'node:util';
+
+const messages = [];
+
+// Throwing here would be swallowed by React or by a promise, so the messages are collected.
+for (const level of ['warn', 'error']) {
+  console[level] = (...values) => messages.push(`console.${level}: ${format(...values)}`);
+}
+
+afterEach(() => {
+  const output = messages.splice(0).join('\n\n');
+  if (output) {
+    throw new Error(`The test wrote to the console:\n\n${output}`);
+  }
+});

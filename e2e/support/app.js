@@ -1,0 +1,60 @@
+import { API_URL } from './environment';
+
+const HOLD_DURATION_MS = 1300;
+
+/** Points the dev entry at the tests' server, in every page of the browser `context`. */
+export async function connectToTestServer(context) {
+  await context.addInitScript((apiUrl) => {
+    globalThis.PALMTILL_API_URL = apiUrl;
+  }, API_URL);
+  // When E2E_APP_URL names a running Metro, saving a file must not reload the page under test.
+  await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
+/** Finds a button by its whole name, or by a pattern. */
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Finds text on the focused screen; the stack keeps the screens below it mounted. */
+export function getText(scope, text) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Opens the app and signs in with a row of the dev account chooser, such as "Demo owner". */
+export async function chooseAccount(page, name) {
+  await page.goto('/');
+  await page.getByRole('button', { name: /Google/ }).click();
+  await getButton(page, name).click();
+}
+
+/** Opens the app and signs in as an account that was created through the API. */
+export async function signIn(page, { email }) {
+  await page.route('**/dev/id-tokens', (route) => route.continue({ postData: { email } }), {
+    times: 1,
+  });
+  await Promise.all([page.waitForResponse('**/auth/google'), chooseAccount(page, 'New account')]);
+  await page.getByRole('button', { name: /Google/ }).waitFor({ state: 'hidden' });
+}
+
+export async function openMenuEntry(page, name) {
+  await getButton(page, 'Open menu').click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+export async function setDevSwitch(page, label, isOn) {
+  await getButton(page, 'Dev panel').click();
+  const panel = page.getByRole('dialog', { name: 'Dev panel' });
+  await panel.getByRole('switch', { name: label }).setChecked(isOn);
+  await getButton(panel, 'Close').click();
+}
+
+/** Shows `text` to the fake camera of the open scanner. */
+export async function scanCode(page, text) {
+  await page.getByRole('textbox', { name: 'Code in front of the camera' }).fill(text);
+  await getButton(page, 'Show to camera').click();
+}
+
+export async function holdButton(button) {
+  await button.click({ delay: HOLD_DURATION_MS });
+}

@@ -1,0 +1,4 @@
+/** Returns the phone's clock. */
+export function createClock() {
+  return { now: () => new Date() };
+}
