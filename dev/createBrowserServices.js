@@ -3,7 +3,9 @@ import { createCamera } from '../src/services/device/camera';
 import { createClock } from '../src/services/device/clock';
 import { createHaptics } from '../src/services/device/haptics';
 import { createKeepAwake } from '../src/services/device/keepAwake';
+import { createLocale } from '../src/services/device/locale';
 import { createRandom } from '../src/services/device/random';
+import { createSplashScreen } from '../src/services/device/splashScreen';
 import { createStorage } from '../src/services/device/storage';
 import { createSystemSettings } from '../src/services/device/systemSettings';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
@@ -20,9 +22,11 @@ export function createBrowserServices(config, devContext) {
     haptics: createHaptics(),
     httpAdapter: createFakeHttpAdapter(devContext),
     keepAwake: createKeepAwake(),
+    locale: createLocale(),
     network: createFakeNetwork(devContext),
     random: createRandom(),
     secureStore: createFakeSecureStore(),
+    splashScreen: createSplashScreen(),
     storage: createStorage(),
     systemSettings: createSystemSettings(),
   };

@@ -12,6 +12,10 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch() {
+    this.props.onError();
+  }
+
   render() {
     if (this.state.hasError) {
       return <RecoveryView onRecover={() => this.setState({ hasError: false })} />;
@@ -20,7 +24,7 @@ export class ErrorBoundary extends Component {
   }
 }
 
-export function RecoveryView({ onRecover }) {
+function RecoveryView({ onRecover }) {
   const { t } = useTranslation();
 
   return (

@@ -4,9 +4,11 @@ import { createClock } from './device/clock';
 import { createHaptics } from './device/haptics';
 import { createHttpAdapter } from './device/httpAdapter';
 import { createKeepAwake } from './device/keepAwake';
+import { createLocale } from './device/locale';
 import { createNetwork } from './device/network';
 import { createRandom } from './device/random';
 import { createSecureStore } from './device/secureStore';
+import { createSplashScreen } from './device/splashScreen';
 import { createStorage } from './device/storage';
 import { createSystemSettings } from './device/systemSettings';
 
@@ -20,9 +22,11 @@ export function createServices(config) {
     haptics: createHaptics(),
     httpAdapter: createHttpAdapter(),
     keepAwake: createKeepAwake(),
+    locale: createLocale(),
     network: createNetwork(),
     random: createRandom(),
     secureStore: createSecureStore(),
+    splashScreen: createSplashScreen(),
     storage: createStorage(),
     systemSettings: createSystemSettings(),
   };

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { createRuntime } from '../state/createRuntime';
+import { loadPreferencesStore } from '../state/preferencesStore';
+
+/**
+ * Loads the stored state. Returns `deviceServices` extended with the runtime and the preferences,
+ * or null while loading. A storage failure is thrown to the enclosing error boundary.
+ */
+export function useStartup(deviceServices) {
+  const [result, setResult] = useState({ services: null, error: null });
+
+  useEffect(() => {
+    const runtime = createRuntime(deviceServices);
+    Promise.all([loadPreferencesStore(deviceServices), runtime.start()]).then(
+      ([preferencesStore]) =>
+        setResult({ services: { ...deviceServices, ...runtime, preferencesStore } }),
+      (error) => setResult({ error }),
+    );
+    return () => {
+      runtime.stop();
+    };
+  }, [deviceServices]);
+
+  if (result.error) {
+    throw result.error;
+  }
+  return result.services;
+}

@@ -1,0 +1,15 @@
+export default {
+  Home: 'Home',
+  Checkout: 'Quick Checkout',
+  InvoiceLookup: 'Void/Allowance/Print',
+  OnlineOrders: 'Online Orders',
+  Shift: 'Shift',
+  Products: 'Products',
+  Stock: 'Stock',
+  EInvoice: 'E-invoice Management',
+  Reports: 'Reports',
+  Settings: 'Settings',
+  signOut: 'Sign out',
+  close: 'Close menu',
+  lowStock: '{{count}} low',
+};

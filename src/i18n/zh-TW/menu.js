@@ -1,0 +1,15 @@
+export default {
+  Home: '首頁',
+  Checkout: '快速結帳',
+  InvoiceLookup: '作廢／折讓／列印',
+  OnlineOrders: '網路訂單',
+  Shift: '交班',
+  Products: '商品管理',
+  Stock: '庫存',
+  EInvoice: '電子發票管理',
+  Reports: '營業報表',
+  Settings: '設定',
+  signOut: '登出',
+  close: '關閉選單',
+  lowStock: '{{count}} 項偏低',
+};
