@@ -1,8 +1,12 @@
+import { accountErrors } from './accountErrors.js';
 import { catalogErrors } from './catalogErrors.js';
+import { commonErrors } from './commonErrors.js';
 import { tableErrors } from './tableErrors.js';
 
 /** The HTTP status and default message of every refusal, by error code. */
 export const errorCatalog = {
+  ...accountErrors,
   ...catalogErrors,
+  ...commonErrors,
   ...tableErrors,
 };

@@ -1,0 +1,58 @@
+openapi: 3.0.3
+info:
+  title: Palmtill API
+  version: 0.1.0
+  description: |
+    The `X-Store-Id` header selects the store. Money is whole NT$. Days are Taipei days.
+    A refusal is a 4xx response with `{code, message}`. Every response carries the server's clock in
+    `X-Server-Time`.
+servers:
+  - url: /
+security:
+  - sessionToken: []
+paths:
+  /invoices/{id}/allowances:
+    $ref: './openapi/allowances.yaml#/paths/~1invoices~1{id}~1allowances'
+  /allowances/{id}/void:
+    $ref: './openapi/allowances.yaml#/paths/~1allowances~1{id}~1void'
+  /auth/google:
+    $ref: './openapi/auth.yaml#/paths/~1auth~1google'
+  /auth/google/callback:
+    $ref: './openapi/auth.yaml#/paths/~1auth~1google~1callback'
+  /auth/session:
+    $ref: './openapi/auth.yaml#/paths/~1auth~1session'
+  /health:
+    $ref: './openapi/common.yaml#/paths/~1health'
+  /invoices:
+    $ref: './openapi/invoices.yaml#/paths/~1invoices'
+  /invoices/{id}:
+    $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}'
+  /invoices/{id}/print-count:
+    $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1print-count'
+  /invoices/{id}/buyer:
+    $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1buyer'
+  /staff:
+    $ref: './openapi/staff.yaml#/paths/~1staff'
+  /members/{id}:
+    $ref: './openapi/staff.yaml#/paths/~1members~1{id}'
+  /invites:
+    $ref: './openapi/staff.yaml#/paths/~1invites'
+  /invites/{id}:
+    $ref: './openapi/staff.yaml#/paths/~1invites~1{id}'
+  /invites/{id}/resend:
+    $ref: './openapi/staff.yaml#/paths/~1invites~1{id}~1resend'
+  /join:
+    $ref: './openapi/staff.yaml#/paths/~1join'
+  /stores:
+    $ref: './openapi/stores.yaml#/paths/~1stores'
+  /stores/current:
+    $ref: './openapi/stores.yaml#/paths/~1stores~1current'
+  /stores/current/printer:
+    $ref: './openapi/stores.yaml#/paths/~1stores~1current~1printer'
+  /invoices/{id}/void:
+    $ref: './openapi/voids.yaml#/paths/~1invoices~1{id}~1void'
+components:
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer

@@ -1,0 +1,21 @@
+/** Runs `callback(db)` in one transaction and returns its result. Any error rolls it back. */
+export async function withTransaction(pool, callback) {
+  const client = await pool.connect();
+  let rollbackError;
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    try {
+      await client.query('ROLLBACK');
+    } catch (connectionError) {
+      rollbackError = connectionError;
+    }
+    throw error;
+  } finally {
+    // Given an error, the pool closes the connection instead of reusing it.
+    client.release(rollbackError);
+  }
+}
