@@ -31,6 +31,14 @@ paths:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1print-count'
   /invoices/{id}/buyer:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1buyer'
+  /purchases:
+    $ref: './openapi/purchases.yaml#/paths/~1purchases'
+  /purchases/{id}:
+    $ref: './openapi/purchases.yaml#/paths/~1purchases~1{id}'
+  /purchases/{id}/reverse:
+    $ref: './openapi/purchases.yaml#/paths/~1purchases~1{id}~1reverse'
+  /purchase-suggestions:
+    $ref: './openapi/purchases.yaml#/paths/~1purchase-suggestions'
   /staff:
     $ref: './openapi/staff.yaml#/paths/~1staff'
   /members/{id}:
@@ -43,12 +51,24 @@ paths:
     $ref: './openapi/staff.yaml#/paths/~1invites~1{id}~1resend'
   /join:
     $ref: './openapi/staff.yaml#/paths/~1join'
+  /stock-counts:
+    $ref: './openapi/stock-counts.yaml#/paths/~1stock-counts'
+  /stock-count-previews:
+    $ref: './openapi/stock-counts.yaml#/paths/~1stock-count-previews'
+  /stock-counts/{id}:
+    $ref: './openapi/stock-counts.yaml#/paths/~1stock-counts~1{id}'
+  /stock-moves:
+    $ref: './openapi/stock.yaml#/paths/~1stock-moves'
   /stores:
     $ref: './openapi/stores.yaml#/paths/~1stores'
   /stores/current:
     $ref: './openapi/stores.yaml#/paths/~1stores~1current'
   /stores/current/printer:
     $ref: './openapi/stores.yaml#/paths/~1stores~1current~1printer'
+  /suppliers:
+    $ref: './openapi/suppliers.yaml#/paths/~1suppliers'
+  /suppliers/{id}:
+    $ref: './openapi/suppliers.yaml#/paths/~1suppliers~1{id}'
   /invoices/{id}/void:
     $ref: './openapi/voids.yaml#/paths/~1invoices~1{id}~1void'
 components:

@@ -1,8 +1,12 @@
 import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes.js';
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
+import { createPurchasesRouter } from './features/purchases/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
+import { createStockRouter } from './features/stock/routes.js';
+import { createStockCountsRouter } from './features/stockCounts/routes.js';
 import { createStoresRouter } from './features/stores/routes.js';
+import { createSuppliersRouter } from './features/suppliers/routes.js';
 
 /** Routers that are mounted before authentication. */
 export const publicRouterFactories = [
@@ -15,6 +19,10 @@ export const publicRouterFactories = [
 export const routerFactories = [
   createAuthRouter,
   createInvitesRouter,
+  createPurchasesRouter,
   createStaffRouter,
+  createStockRouter,
+  createStockCountsRouter,
   createStoresRouter,
+  createSuppliersRouter,
 ];

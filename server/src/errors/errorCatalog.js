@@ -1,6 +1,7 @@
 import { accountErrors } from './accountErrors.js';
 import { catalogErrors } from './catalogErrors.js';
 import { commonErrors } from './commonErrors.js';
+import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
 
 /** The HTTP status and default message of every refusal, by error code. */
@@ -8,5 +9,6 @@ export const errorCatalog = {
   ...accountErrors,
   ...catalogErrors,
   ...commonErrors,
+  ...stockErrors,
   ...tableErrors,
 };

@@ -5,7 +5,7 @@ import { addMovesToExpectedQuantities, insertMovesAndUpdateStock } from './ledge
  * this function, inside the caller's transaction.
  *
  * A move is `{ productId, delta, reason, userId, at?, note?, invoiceId?, documentId? }`, and `at`
- * defaults to `now`. A move is skipped when its `delta` is 0, or when its product is null, removed,
+ * defaults to `now`. A move is skipped when its `delta` is 0, or when its product is null,
  * untracked or in another store than `storeId`.
  */
 export async function applyStockMoves(db, { storeId, now }, moves) {

@@ -1,4 +1,16 @@
+import { toColumns } from '../../db/columns.js';
 import { queryRows } from '../../db/query.js';
+
+const MOVE_KEYS = [
+  'productId',
+  'delta',
+  'reason',
+  'note',
+  'userId',
+  'at',
+  'invoiceId',
+  'documentId',
+];
 
 /**
  * Locks the tracked products of `moves` in `id` order, inserts their moves and updates their stock.
@@ -27,18 +39,7 @@ export function insertMovesAndUpdateStock(db, { storeId, now }, moves) {
        WHERE products.id = totals.product_id
      )
      SELECT id, counted_at FROM locked WHERE counted_at IS NOT NULL`,
-    [
-      storeId,
-      now,
-      moves.map((move) => move.productId),
-      moves.map((move) => move.delta),
-      moves.map((move) => move.reason),
-      moves.map((move) => move.note),
-      moves.map((move) => move.userId),
-      moves.map((move) => move.at),
-      moves.map((move) => move.invoiceId),
-      moves.map((move) => move.documentId),
-    ],
+    [storeId, now, ...toColumns(moves, MOVE_KEYS)],
   );
 }
 
@@ -66,10 +67,6 @@ export function addMovesToExpectedQuantities(db, moves) {
      WHERE lines.stock_count_id = totals.stock_count_id AND lines.product_id = totals.product_id
      RETURNING lines.stock_count_id, lines.product_id, lines.counted_at, stock_counts.user_id,
        totals.delta`,
-    [
-      moves.map((move) => move.productId),
-      moves.map((move) => move.delta),
-      moves.map((move) => move.at),
-    ],
+    toColumns(moves, ['productId', 'delta', 'at']),
   );
 }

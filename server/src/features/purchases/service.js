@@ -1,0 +1,85 @@
+import {
+  MAX_STOCK_DOCUMENT_LINE_COUNT,
+  purchaseSchema,
+  RECENT_SALES_DAYS,
+  suggestPurchaseQty,
+} from '@palmtill/domain';
+import { subDays } from 'date-fns/subDays';
+import { withTransaction } from '../../db/transaction.js';
+import { ApiError } from '../../errors/ApiError.js';
+import { parseInput } from '../../http/parseInput.js';
+import { buildLineMoves, lockLineProducts, postDocument } from '../stock/documents.js';
+import { applyStockMoves } from '../stock/ledger.js';
+import { loadPage } from '../stock/pagination.js';
+import { applyReceiptCosts, revertReceiptCosts } from '../stock/receipts.js';
+import { findStore } from '../stores/queries.js';
+import { findActiveSupplier } from '../suppliers/queries.js';
+import {
+  findPurchaseSummary,
+  insertPurchase,
+  listPurchaseLines,
+  listPurchaseSummaries,
+  listRestockProducts,
+  markPurchaseReversed,
+} from './queries.js';
+
+export function listPurchases({ pool }, { storeId }, { cursor }) {
+  return loadPage((limit) => listPurchaseSummaries(pool, storeId, { cursor, limit }));
+}
+
+export async function getPurchase({ pool }, { storeId }, purchaseId) {
+  const summary = await findPurchaseSummary(pool, storeId, purchaseId);
+  if (!summary) throw new ApiError('NOT_FOUND');
+  return { ...summary, lines: await listPurchaseLines(pool, purchaseId) };
+}
+
+export async function postPurchase(dependencies, actor, input) {
+  const { storeId, userId } = actor;
+  const purchaseId = input.id;
+  const content = parseInput(purchaseSchema, input);
+  const { supplierId, lines } = content;
+  const document = { table: 'purchases', id: purchaseId, content };
+
+  await postDocument(dependencies, actor, document, async (db, header) => {
+    if (supplierId && !(await findActiveSupplier(db, storeId, supplierId))) {
+      throw new ApiError('SUPPLIER_UNAVAILABLE');
+    }
+    const now = header.postedAt;
+    const moves = buildLineMoves(lines, 1, { reason: 'purchase', userId, documentId: purchaseId });
+    await lockLineProducts(db, storeId, lines);
+    await insertPurchase(db, header, content);
+    await applyReceiptCosts(db, { storeId, purchaseId, now }, lines);
+    await applyStockMoves(db, { storeId, now }, moves);
+  });
+  return getPurchase(dependencies, actor, purchaseId);
+}
+
+export async function reversePurchase(dependencies, actor, purchaseId) {
+  const { storeId, userId } = actor;
+  const now = dependencies.clock.now();
+
+  await withTransaction(dependencies.pool, async (db) => {
+    const rowCount = await markPurchaseReversed(db, storeId, purchaseId, now);
+    if (rowCount === 0) return;
+    const lines = await listPurchaseLines(db, purchaseId);
+    const moves = buildLineMoves(lines, -1, { reason: 'purchase', userId, documentId: purchaseId });
+    await revertReceiptCosts(db, { storeId, purchaseId, now }, lines);
+    await applyStockMoves(db, { storeId, now }, moves);
+  });
+  return getPurchase(dependencies, actor, purchaseId);
+}
+
+export async function listPurchaseSuggestions({ pool, clock }, { storeId }) {
+  const { lowStockThreshold } = await findStore(pool, storeId);
+  const products = await listRestockProducts(pool, storeId, {
+    lowStockThreshold,
+    salesSince: subDays(clock.now(), RECENT_SALES_DAYS),
+    limit: MAX_STOCK_DOCUMENT_LINE_COUNT,
+  });
+  return products.map((product) => ({
+    productId: product.productId,
+    name: product.name,
+    qty: suggestPurchaseQty(product, lowStockThreshold),
+    unitCost: product.unitCost,
+  }));
+}

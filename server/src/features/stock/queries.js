@@ -1,0 +1,72 @@
+import { queryRow, queryRows } from '../../db/query.js';
+
+/** Locks products in `id` order, the order of every writer, so that no two writers deadlock. */
+export function lockProducts(db, storeId, productIds) {
+  return queryRows(
+    db,
+    `SELECT id, stock, cost, active, track_stock FROM products
+     WHERE store_id = $1 AND id = ANY($2::uuid[])
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [storeId, productIds],
+  );
+}
+
+export function findStockBalance(db, storeId, productId) {
+  return queryRow(
+    db,
+    'SELECT id AS product_id, stock FROM products WHERE store_id = $1 AND id = $2',
+    [storeId, productId],
+  );
+}
+
+export function findAdjustment(db, productId, adjustmentId) {
+  return queryRow(
+    db,
+    `SELECT delta, note FROM stock_moves
+     WHERE reason = 'adjust' AND product_id = $1 AND document_id = $2`,
+    [productId, adjustmentId],
+  );
+}
+
+/** @param {'purchases' | 'stock_counts' | 'stock_transfers'} table */
+export function findDocumentState(db, table, storeId, documentId) {
+  return queryRow(
+    db,
+    `SELECT
+       (SELECT content_hash FROM ${table} WHERE id = $2) AS posted_content_hash,
+       (SELECT coalesce(max(number), 0) + 1 FROM ${table} WHERE store_id = $1) AS next_number`,
+    [storeId, documentId],
+  );
+}
+
+/** A move's balance is the current stock minus the deltas of all newer moves. */
+export function listMoveRows(db, productId, { cursor, limit }) {
+  return queryRows(
+    db,
+    `WITH history AS NOT MATERIALIZED (
+       SELECT *, sum(delta) OVER (ORDER BY at DESC, id DESC ROWS UNBOUNDED PRECEDING) - delta
+         AS newer_delta
+       FROM stock_moves WHERE product_id = $1
+     ), page AS (
+       SELECT * FROM history
+       WHERE $2::bigint IS NULL OR (at, id) < (SELECT at, id FROM history WHERE id = $2 LIMIT 1)
+       ORDER BY at DESC, id DESC
+       LIMIT $3
+     )
+     SELECT page.id, page.product_id, page.delta, page.reason, page.note, page.at,
+       products.stock - page.newer_delta AS balance, page.user_id, users.name AS user_name,
+       page.invoice_id, page.document_id,
+       CASE page.reason
+         WHEN 'purchase' THEN (SELECT number::text FROM purchases WHERE id = page.document_id)
+         WHEN 'count' THEN (SELECT number::text FROM stock_counts WHERE id = page.document_id)
+         WHEN 'transfer' THEN (SELECT number::text FROM stock_transfers WHERE id = page.document_id)
+         ELSE (SELECT number FROM invoices WHERE id = page.invoice_id)
+       END AS document_number
+     FROM page
+     JOIN products ON products.id = page.product_id
+     JOIN users ON users.id = page.user_id
+     ORDER BY page.at DESC, page.id DESC`,
+    [productId, cursor, limit],
+  );
+}
