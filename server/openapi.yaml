@@ -29,8 +29,6 @@ paths:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}'
   /invoices/{id}/print-count:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1print-count'
-  /invoices/{id}/buyer:
-    $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1buyer'
   /purchases:
     $ref: './openapi/purchases.yaml#/paths/~1purchases'
   /purchases/{id}:

@@ -93,26 +93,6 @@ paths:
               schema: { $ref: '#/components/schemas/PrintCount' }
         default: { $ref: './common.yaml#/components/responses/Error' }
 
-  /invoices/{id}/buyer:
-    put:
-      operationId: correctInvoiceBuyer
-      summary: Corrects the carrier or donation code of a rejected invoice and resends it. Owner only.
-      parameters:
-        - $ref: './common.yaml#/components/parameters/StoreId'
-        - $ref: './common.yaml#/components/parameters/Id'
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/BuyerCorrection' }
-      responses:
-        '200':
-          description: The corrected invoice.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Invoice' }
-        default: { $ref: './common.yaml#/components/responses/Error' }
-
 components:
   schemas:
     InvoiceAmount: { type: integer, minimum: 0, maximum: 99999999, description: 'Whole NT$.' }
@@ -268,11 +248,3 @@ components:
       required: [printCount]
       properties:
         printCount: { type: integer, minimum: 0, maximum: 9999 }
-
-    BuyerCorrection:
-      type: object
-      additionalProperties: false
-      required: [carrier, donationCode]
-      properties:
-        carrier: { $ref: '#/components/schemas/BuyerCode' }
-        donationCode: { $ref: '#/components/schemas/BuyerCode' }

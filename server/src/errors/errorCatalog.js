@@ -1,6 +1,8 @@
 import { accountErrors } from './accountErrors.js';
 import { catalogErrors } from './catalogErrors.js';
 import { commonErrors } from './commonErrors.js';
+import { inputErrors } from './inputErrors.js';
+import { invoiceErrors } from './invoiceErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
 
@@ -9,6 +11,8 @@ export const errorCatalog = {
   ...accountErrors,
   ...catalogErrors,
   ...commonErrors,
+  ...inputErrors,
+  ...invoiceErrors,
   ...stockErrors,
   ...tableErrors,
 };

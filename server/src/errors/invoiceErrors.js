@@ -1,0 +1,43 @@
+export const invoiceErrors = {
+  INVOICE_NOT_FOUND: { status: 404, message: 'The invoice does not exist in this store.' },
+  INVOICE_LINE_INVALID: { status: 400, message: 'An invoice line is invalid.' },
+  INVOICE_TOTALS_MISMATCH: { status: 400, message: 'The totals do not match the lines.' },
+  INVOICE_STORE_MISMATCH: { status: 400, message: 'The invoice belongs to another store.' },
+  INVOICE_CASHIER_UNKNOWN: { status: 400, message: 'The cashier never joined this store.' },
+  ORDER_ALREADY_INVOICED: { status: 409, message: 'This order already has an invoice.' },
+  TOO_MANY_LINES: { status: 400, message: 'The invoice has too many lines.' },
+  TOTAL_TOO_SMALL: { status: 400, message: 'The total must be at least NT$1.' },
+  TOTAL_TOO_LARGE: { status: 400, message: 'The total is too large.' },
+  DISCOUNT_EXCEEDS_SUBTOTAL: { status: 400, message: 'The discount exceeds the subtotal.' },
+  CASH_BELOW_TOTAL: { status: 400, message: 'The cash received is less than the total.' },
+  ZERO_RATE_MISMATCH: {
+    status: 400,
+    message: 'A customs mark and a zero-rate reason are required exactly for zero-rated invoices.',
+  },
+
+  TAX_ID_LENGTH: { status: 400, message: '8 digits required' },
+  CARRIER_INVALID: { status: 400, message: 'The carrier is invalid.' },
+  DONATION_CODE_INVALID: { status: 400, message: 'A donation code has 3 to 7 digits.' },
+  CARRIER_WITH_DONATION: { status: 400, message: 'An invoice with a carrier cannot be donated.' },
+  TAX_ID_WITH_DONATION: { status: 400, message: 'An invoice with a tax ID cannot be donated.' },
+  TAX_ID_WITH_CERTIFICATE: {
+    status: 400,
+    message: 'A tax ID cannot be combined with a citizen certificate.',
+  },
+
+  INVOICE_VOIDED: { status: 409, message: 'The invoice is already voided.' },
+  INVOICE_HAS_ALLOWANCE: { status: 409, message: "Void the invoice's allowances first." },
+  VOID_DEADLINE_PASSED: { status: 409, message: 'The void deadline has passed.' },
+  PROOF_NOT_RETURNED: { status: 409, message: 'Confirm that the paper invoice was taken back.' },
+  CASHIER_VOID_DISABLED: { status: 403, message: 'Only the owner can void in this store.' },
+  CASHIER_VOID_TODAY_ONLY: { status: 403, message: "Cashiers can void only today's invoices." },
+
+  ALLOWANCE_NOT_FOUND: { status: 404, message: 'The allowance does not exist in this store.' },
+  ALLOWANCE_VOIDED: { status: 409, message: 'The allowance is already voided.' },
+  ALLOWANCE_EMPTY: { status: 400, message: 'An allowance must be at least NT$1.' },
+  ALLOWANCE_LINE_INVALID: { status: 400, message: 'An allowance line is invalid.' },
+  ALLOWANCE_EXCEEDS_TOTAL: { status: 409, message: 'Allowances cannot exceed the invoice total.' },
+  ALLOWANCE_EXCEEDS_LINE_QTY: { status: 409, message: 'The return exceeds the quantity sold.' },
+  ALLOWANCE_EXCEEDS_LINE_AMOUNT: { status: 409, message: "The refund exceeds the line's amount." },
+  TOO_MANY_ALLOWANCES: { status: 409, message: 'The invoice has too many allowances.' },
+};

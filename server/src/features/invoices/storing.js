@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import { getDiscountedLines, getInvoiceErrorCode, getPeriod } from '@palmtill/domain';
+import { ApiError } from '../../errors/ApiError.js';
+import { applyStockMoves } from '../stock/ledger.js';
+import { enqueueUploads } from '../uploads/queries.js';
+import { findConflicts, insertInvoiceRows } from './insertQueries.js';
+import { addSalesToRollups } from './rollupQueries.js';
+
+function hashInvoice(invoice) {
+  // A key list fixes the order of the keys, whatever order the request had.
+  const keys = [...Object.keys(invoice), ...Object.keys(invoice.lines[0])].sort();
+  return createHash('sha256').update(JSON.stringify(invoice, keys)).digest('hex');
+}
+
+function assertValidInvoice(actor, invoice) {
+  if (invoice.storeId !== actor.storeId) throw new ApiError('INVOICE_STORE_MISMATCH');
+  const errorCode = getInvoiceErrorCode(invoice);
+  if (errorCode) throw new ApiError(errorCode);
+}
+
+function toInvoiceRow(invoice) {
+  const period = getPeriod(invoice.issuedAt);
+  return { ...invoice, lines: undefined, period, contentHash: hashInvoice(invoice) };
+}
+
+function toLineRows(invoice) {
+  return getDiscountedLines(invoice).map((line) => ({ ...line, invoiceId: invoice.id }));
+}
+
+async function assertAlreadyStored(db, storeId, invoices) {
+  const conflicts = await findConflicts(db, storeId, invoices);
+  conflicts.forEach(({ storedContentHash, isOrderInvoiced }, index) => {
+    if (storedContentHash === hashInvoice(invoices[index])) return;
+    if (storedContentHash) throw new ApiError('ID_CONFLICT');
+    throw new ApiError(isOrderInvoiced ? 'ORDER_ALREADY_INVOICED' : 'NUMBER_ALREADY_USED');
+  });
+}
+
+async function insertNewInvoices(db, storeId, invoices) {
+  const rows = { invoiceRows: invoices.map(toInvoiceRow), lineRows: invoices.flatMap(toLineRows) };
+  const insertedIds = new Set(await insertInvoiceRows(db, storeId, rows));
+  const skippedInvoices = invoices.filter((invoice) => !insertedIds.has(invoice.id));
+  if (skippedInvoices.length > 0) await assertAlreadyStored(db, storeId, skippedInvoices);
+  return invoices.filter((invoice) => insertedIds.has(invoice.id));
+}
+
+function toUpload({ id, issuedAt }) {
+  return { messageType: 'F0401', documentId: id, invoiceId: id, documentAt: issuedAt };
+}
+
+function toStockMoves({ id, lines, userId, issuedAt }) {
+  const move = { reason: 'sale', userId, at: issuedAt, invoiceId: id };
+  return lines.map(({ productId, qty }) => ({ ...move, productId, delta: -qty }));
+}
+
+/**
+ * Validates `invoices` and stores them with their upload rows, stock moves and roll-ups, in the
+ * caller's transaction and in a constant number of statements. An invoice that is already stored
+ * with the same content is skipped. Returns the ids of the others.
+ *
+ * `claimNumber(invoice)` runs for each new invoice. Omit it if the numbers are already taken.
+ */
+export async function storeInvoices(db, actor, invoices, now, claimNumber) {
+  const { storeId } = actor;
+  for (const invoice of invoices) assertValidInvoice(actor, invoice);
+
+  const newInvoices = await insertNewInvoices(db, storeId, invoices);
+  if (newInvoices.length === 0) return [];
+  const newInvoiceIds = newInvoices.map((invoice) => invoice.id);
+
+  // Rows that more sales share are updated later, so their locks are held for less time.
+  await enqueueUploads(db, storeId, newInvoices.map(toUpload));
+  for (const invoice of newInvoices) await claimNumber?.(invoice);
+  await applyStockMoves(db, { storeId, now }, newInvoices.flatMap(toStockMoves));
+  await addSalesToRollups(db, newInvoiceIds);
+  return newInvoiceIds;
+}
