@@ -37,6 +37,12 @@ paths:
     $ref: './openapi/purchases.yaml#/paths/~1purchases~1{id}~1reverse'
   /purchase-suggestions:
     $ref: './openapi/purchases.yaml#/paths/~1purchase-suggestions'
+  /sales-summary:
+    $ref: './openapi/reports.yaml#/paths/~1sales-summary'
+  /reports:
+    $ref: './openapi/reports.yaml#/paths/~1reports'
+  /reports/export:
+    $ref: './openapi/reports.yaml#/paths/~1reports~1export'
   /staff:
     $ref: './openapi/staff.yaml#/paths/~1staff'
   /members/{id}:

@@ -12,6 +12,7 @@ export * from './period.js';
 export * from './product.js';
 export * from './productText.js';
 export * from './purchaseSuggestion.js';
+export * from './salesReport.js';
 export * from './stockCost.js';
 export * from './stockInput.js';
 export * from './stockLevel.js';

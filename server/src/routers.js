@@ -2,6 +2,7 @@ import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
 import { createPurchasesRouter } from './features/purchases/routes.js';
+import { createReportsRouter } from './features/reports/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
 import { createStockRouter } from './features/stock/routes.js';
 import { createStockCountsRouter } from './features/stockCounts/routes.js';
@@ -20,6 +21,7 @@ export const routerFactories = [
   createAuthRouter,
   createInvitesRouter,
   createPurchasesRouter,
+  createReportsRouter,
   createStaffRouter,
   createStockRouter,
   createStockCountsRouter,

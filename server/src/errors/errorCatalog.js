@@ -3,6 +3,7 @@ import { catalogErrors } from './catalogErrors.js';
 import { commonErrors } from './commonErrors.js';
 import { inputErrors } from './inputErrors.js';
 import { invoiceErrors } from './invoiceErrors.js';
+import { reportErrors } from './reportErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
 
@@ -13,6 +14,7 @@ export const errorCatalog = {
   ...commonErrors,
   ...inputErrors,
   ...invoiceErrors,
+  ...reportErrors,
   ...stockErrors,
   ...tableErrors,
 };
