@@ -21,6 +21,12 @@ paths:
     $ref: './openapi/auth.yaml#/paths/~1auth~1google~1callback'
   /auth/session:
     $ref: './openapi/auth.yaml#/paths/~1auth~1session'
+  /categories:
+    $ref: './openapi/categories.yaml#/paths/~1categories'
+  /categories/{id}:
+    $ref: './openapi/categories.yaml#/paths/~1categories~1{id}'
+  /category-order:
+    $ref: './openapi/categories.yaml#/paths/~1category-order'
   /health:
     $ref: './openapi/common.yaml#/paths/~1health'
   /invoices:
@@ -29,6 +35,22 @@ paths:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}'
   /invoices/{id}/print-count:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1print-count'
+  /product-imports/preview:
+    $ref: './openapi/product-files.yaml#/paths/~1product-imports~1preview'
+  /product-imports:
+    $ref: './openapi/product-files.yaml#/paths/~1product-imports'
+  /product-exports:
+    $ref: './openapi/product-files.yaml#/paths/~1product-exports'
+  /products:
+    $ref: './openapi/products.yaml#/paths/~1products'
+  /products/{id}:
+    $ref: './openapi/products.yaml#/paths/~1products~1{id}'
+  /products/{id}/chain-stock:
+    $ref: './openapi/products.yaml#/paths/~1products~1{id}~1chain-stock'
+  /catalog-copies:
+    $ref: './openapi/products.yaml#/paths/~1catalog-copies'
+  /product-photos/{id}:
+    $ref: './openapi/products.yaml#/paths/~1product-photos~1{id}'
   /purchases:
     $ref: './openapi/purchases.yaml#/paths/~1purchases'
   /purchases/{id}:

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { MAX_LINE_NAME_LENGTH, MAX_UNIT_PRICE } from './limits.js';
 import { collapseWhitespace } from './productText.js';
+import { createWholeNumberSchema } from './typedText.js';
 
 export const MAX_CATEGORY_COUNT = 500;
 export const MAX_CATEGORY_NAME_LENGTH = 30;
-export const MAX_PRODUCT_COUNT = 20_000;
-export const MAX_PRODUCT_NAME_LENGTH = 60;
+export const MAX_PRODUCT_COUNT = 30_000;
+export const MAX_PRODUCT_NAME_LENGTH = MAX_LINE_NAME_LENGTH;
 export const MAX_PRODUCT_CODE_LENGTH = 64;
-export const MAX_PRODUCT_PRICE = 9_999_999;
 export const MAX_OPENING_STOCK = 999_999;
 export const MAX_PHOTO_BYTES = 512 * 1024;
 
@@ -26,12 +27,6 @@ const codeSchema = z
   .transform((code) => code || null)
   .nullable();
 
-const amountSchema = z
-  .number({ error: ({ input }) => (input === null ? 'PRICE_REQUIRED' : 'PRICE_OUT_OF_RANGE') })
-  .min(0, 'PRICE_OUT_OF_RANGE')
-  .max(MAX_PRODUCT_PRICE, 'PRICE_OUT_OF_RANGE')
-  .int('PRICE_FRACTIONAL');
-
 export const categoryInputSchema = z.object({
   name: createNameSchema(MAX_CATEGORY_NAME_LENGTH, 'CATEGORY_NAME'),
 });
@@ -40,8 +35,8 @@ export const categoryInputSchema = z.object({
 export const productFieldSchemas = {
   name: createNameSchema(MAX_PRODUCT_NAME_LENGTH, 'PRODUCT_NAME'),
   categoryId: z.guid('PRODUCT_CATEGORY_REQUIRED'),
-  price: amountSchema,
-  cost: amountSchema.nullable(),
+  price: createWholeNumberSchema({ max: MAX_UNIT_PRICE }),
+  cost: createWholeNumberSchema({ max: MAX_UNIT_PRICE, optional: true }),
   barcode: codeSchema,
   sku: codeSchema,
   trackStock: z.boolean(),
@@ -49,11 +44,12 @@ export const productFieldSchemas = {
   photoId: z.guid().nullable(),
 };
 
-export const productChangesSchema = z.object(productFieldSchemas).partial();
+export const productFieldsSchema = z.object(productFieldSchemas);
 
-export const productInputSchema = z.object({
-  ...productFieldSchemas,
-  stock: z.int('OPENING_STOCK_INVALID').min(0).max(MAX_OPENING_STOCK),
+export const productInputSchema = productFieldsSchema.extend({
+  stock: createWholeNumberSchema({ max: MAX_OPENING_STOCK, optional: true }).transform(
+    (stock) => stock ?? 0,
+  ),
 });
 
 /** The values of a new product's optional fields. */
@@ -61,8 +57,15 @@ export const PRODUCT_DEFAULTS = {
   cost: null,
   barcode: null,
   sku: null,
-  stock: 0,
   trackStock: true,
   taxExempt: false,
   photoId: null,
 };
+
+/** Returns the editable fields of `values` that differ from those of `product`. */
+export function getProductChanges(product, values) {
+  const changedFields = Object.keys(productFieldSchemas).filter(
+    (field) => values[field] !== product[field],
+  );
+  return Object.fromEntries(changedFields.map((field) => [field, values[field]]));
+}

@@ -67,3 +67,12 @@ $$;
 
 CREATE TRIGGER products_set_change_xid BEFORE UPDATE ON products
   FOR EACH ROW EXECUTE FUNCTION set_change_xid();
+
+-- The result of each applied import, which a repeated request receives again.
+CREATE TABLE product_imports (
+  store_id uuid NOT NULL REFERENCES stores,
+  id uuid NOT NULL,
+  counts jsonb NOT NULL,
+  imported_at timestamptz NOT NULL,
+  PRIMARY KEY (store_id, id)
+);

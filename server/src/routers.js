@@ -1,6 +1,10 @@
 import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes.js';
+import { createCategoriesRouter } from './features/categories/routes.js';
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
+import { createProductFilesRouter } from './features/productFiles/routes.js';
+import { createProductPhotosRouter } from './features/productPhotos/routes.js';
+import { createProductsRouter } from './features/products/routes.js';
 import { createPurchasesRouter } from './features/purchases/routes.js';
 import { createReportsRouter } from './features/reports/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
@@ -19,7 +23,11 @@ export const publicRouterFactories = [
 /** Routers that require a session. */
 export const routerFactories = [
   createAuthRouter,
+  createCategoriesRouter,
   createInvitesRouter,
+  createProductFilesRouter,
+  createProductPhotosRouter,
+  createProductsRouter,
   createPurchasesRouter,
   createReportsRouter,
   createStaffRouter,

@@ -12,10 +12,6 @@ export const catalogErrors = {
   PRODUCT_NAME_TOO_LONG: { status: 400, message: 'name exceeds 60 characters.' },
   PRODUCT_CATEGORY_REQUIRED: { status: 400, message: 'categoryId is not a UUID.' },
   PRODUCT_CODE_TOO_LONG: { status: 400, message: 'barcode or sku exceeds 64 characters.' },
-  PRICE_REQUIRED: { status: 400, message: 'price is missing.' },
-  PRICE_FRACTIONAL: { status: 400, message: 'price or cost is not an integer.' },
-  PRICE_OUT_OF_RANGE: { status: 400, message: 'price or cost is outside 0 to 9,999,999.' },
-  OPENING_STOCK_INVALID: { status: 400, message: 'stock is not an integer from 0 to 999,999.' },
   BARCODE_IN_USE: { status: 409, message: 'The active product details.name has this barcode.' },
   SKU_IN_USE: { status: 409, message: 'The active product details.name has this sku.' },
   CHAIN_CODE_IN_USE: {
@@ -23,7 +19,7 @@ export const catalogErrors = {
     message: 'The product details.name in details.storeName has this barcode or sku.',
   },
   PRODUCT_NOT_FOUND: { status: 404, message: 'The store has no active product with this id.' },
-  PRODUCT_LIMIT_REACHED: { status: 409, message: 'A store has at most 20,000 active products.' },
+  PRODUCT_LIMIT_REACHED: { status: 409, message: 'A store has at most 30,000 active products.' },
   COPY_TARGET_INVALID: {
     status: 404,
     message: "targetStoreId is not another of the owner's stores.",
@@ -34,8 +30,4 @@ export const catalogErrors = {
   IMPORT_ROW_AMBIGUOUS: { status: 400, message: 'Several products match the name.' },
   IMPORT_ROW_IS_TOTAL: { status: 400, message: 'The row is a sum of other rows.' },
   IMPORT_ID_INVALID: { status: 400, message: 'The id cell is not a UUID.' },
-  IMPORT_STOCK_OUT_OF_RANGE: {
-    status: 400,
-    message: 'The stock cell is outside -999,999 to 999,999.',
-  },
 };

@@ -1,7 +1,8 @@
-import { collapseWhitespace } from '@palmtill/domain';
+import { collapseWhitespace, parseWholeNumber } from '@palmtill/domain';
 
-const AMOUNT_PATTERN =
-  /^(?<outerSign>[+-]?) ?(?:(?:NT ?\$|NTD|TWD|NT|\$) ?(?<innerSign>-?))?(?<whole>\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(?<fraction>\d+))? ?(?:元|NTD|TWD)?$/i;
+const CURRENCY_PATTERN = /(?<=^[-−]?)(?:NT ?\$|NTD|TWD|NT|\$) ?| ?(?:元|NTD|TWD)$/i;
+const GROUPING_SPACE_PATTERN = /(?<=\d) (?=\d{3}\b)/g;
+const DECIMAL_PATTERN = /^[+\-−]?[\d,]*\.\d+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 const ISO_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]*|N\/A|NULL)$/i;
@@ -18,20 +19,12 @@ function normalizeCell(text) {
 
 /** Parses a whole number or NT$ amount. Returns `{ value }` (null if blank) or `{ errorCode }`. */
 export function parseIntegerCell(text) {
-  const normalizedText = normalizeCell(text).replace('−', '-');
+  const normalizedText = normalizeCell(text);
   if (!normalizedText) return { value: null };
-  const parts = AMOUNT_PATTERN.exec(normalizedText)?.groups;
-  if (!parts || (parts.outerSign && parts.innerSign)) return { errorCode: 'CELL_NOT_NUMBER' };
-
-  const { outerSign, innerSign, whole, fraction = '' } = parts;
-  // Where a period groups digits, 1.000 is a thousand, so the value is ambiguous.
-  const isAmbiguous = fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole);
-  if (Number(fraction) > 0 || isAmbiguous) return { errorCode: 'CELL_FRACTIONAL' };
-
-  const magnitude = Number(whole.replace(/\D/g, ''));
-  if (!Number.isSafeInteger(magnitude)) return { errorCode: 'CELL_NOT_NUMBER' };
-  const isNegative = (outerSign === '-' || innerSign === '-') && magnitude > 0;
-  return { value: isNegative ? -magnitude : magnitude };
+  const number = normalizedText.replace(CURRENCY_PATTERN, '').replace(GROUPING_SPACE_PATTERN, ',');
+  const value = parseWholeNumber(number);
+  if (Number.isSafeInteger(value)) return { value };
+  return { errorCode: DECIMAL_PATTERN.test(number) ? 'CELL_FRACTIONAL' : 'CELL_NOT_NUMBER' };
 }
 
 /**
@@ -43,9 +36,7 @@ export function parseCodeCell(text) {
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(\d+)$/, '$1');
   if (SCIENTIFIC_NOTATION_PATTERN.test(code)) return { errorCode: 'CELL_SCIENTIFIC_NOTATION' };
-  if (ISO_TIMESTAMP_PATTERN.test(code)) return { errorCode: 'CELL_CONVERTED_TO_DATE' };
-  if (FORMULA_ERROR_PATTERN.test(code)) return { errorCode: 'CELL_FORMULA_ERROR' };
-  return { value: code || null };
+  return parseTextCell(code);
 }
 
 /** Parses yes or no, in English or Chinese. Returns `{ value }` (null if blank) or `{ errorCode }`. */
@@ -54,4 +45,11 @@ export function parseBooleanCell(text) {
   if (!word) return { value: null };
   if (TRUE_WORDS.includes(word)) return { value: true };
   return FALSE_WORDS.includes(word) ? { value: false } : { errorCode: 'CELL_NOT_BOOLEAN' };
+}
+
+/** Parses free text. Returns `{ value }` (null if blank) or `{ errorCode }`. */
+export function parseTextCell(text) {
+  if (FORMULA_ERROR_PATTERN.test(text)) return { errorCode: 'CELL_FORMULA_ERROR' };
+  if (ISO_TIMESTAMP_PATTERN.test(text)) return { errorCode: 'CELL_CONVERTED_TO_DATE' };
+  return { value: text || null };
 }

@@ -9,17 +9,13 @@ export default {
   PRODUCT_NAME_TOO_LONG: 'Use at most 60 characters',
   PRODUCT_CATEGORY_REQUIRED: 'Choose a category',
   PRODUCT_CODE_TOO_LONG: 'Use at most 64 characters',
-  PRICE_REQUIRED: 'Enter a price',
-  PRICE_FRACTIONAL: 'Whole dollars only',
-  PRICE_OUT_OF_RANGE: 'Enter 0 to 9,999,999',
-  OPENING_STOCK_INVALID: 'Enter a whole number from 0 to 999,999',
   BARCODE_IN_USE: '{{name}} already has this barcode',
   SKU_IN_USE: '{{name}} already has this SKU',
   CHAIN_CODE_IN_USE:
     'Nothing was saved: {{name}} in {{storeName}} already has this barcode or SKU.',
   PRODUCT_NOT_FOUND: 'This product has been deleted.',
   PRODUCT_LIMIT_REACHED:
-    'A store can have at most 20,000 products. Delete some that you no longer sell.',
+    'A store can have at most 30,000 products. Delete some that you no longer sell.',
   COPY_TARGET_INVALID: 'Choose another store that you own.',
   PHOTO_INVALID: "This photo can't be used. Choose another.",
   PHOTO_NOT_FOUND: 'This photo is no longer available. Choose it again.',
@@ -28,6 +24,5 @@ export default {
     'Several products have this name. Start from an export, so that each row has its Palmtill ID.',
   IMPORT_ROW_IS_TOTAL: 'This is a total, not a product.',
   IMPORT_ID_INVALID: 'This ID was changed. Restore it, or leave it blank for a new product.',
-  IMPORT_STOCK_OUT_OF_RANGE: 'Stock can be at most 999,999.',
   PHOTO_PERMISSION_DENIED: 'Palmtill needs camera access to take a photo. Allow it in Settings.',
 };
