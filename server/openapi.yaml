@@ -95,6 +95,16 @@ paths:
     $ref: './openapi/suppliers.yaml#/paths/~1suppliers'
   /suppliers/{id}:
     $ref: './openapi/suppliers.yaml#/paths/~1suppliers~1{id}'
+  /uploads/summary:
+    $ref: './openapi/uploads.yaml#/paths/~1uploads~1summary'
+  /uploads/failed:
+    $ref: './openapi/uploads.yaml#/paths/~1uploads~1failed'
+  /uploads/retry:
+    $ref: './openapi/uploads.yaml#/paths/~1uploads~1retry'
+  /uploads/corrections:
+    $ref: './openapi/uploads.yaml#/paths/~1uploads~1corrections'
+  /unused-number-reports:
+    $ref: './openapi/uploads.yaml#/paths/~1unused-number-reports'
   /invoices/{id}/void:
     $ref: './openapi/voids.yaml#/paths/~1invoices~1{id}~1void'
 components:

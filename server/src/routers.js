@@ -12,6 +12,8 @@ import { createStockRouter } from './features/stock/routes.js';
 import { createStockCountsRouter } from './features/stockCounts/routes.js';
 import { createStoresRouter } from './features/stores/routes.js';
 import { createSuppliersRouter } from './features/suppliers/routes.js';
+import { createUnusedNumbersRouter } from './features/unusedNumbers/routes.js';
+import { createUploadsRouter } from './features/uploads/routes.js';
 
 /** Routers that are mounted before authentication. */
 export const publicRouterFactories = [
@@ -35,4 +37,6 @@ export const routerFactories = [
   createStockCountsRouter,
   createStoresRouter,
   createSuppliersRouter,
+  createUnusedNumbersRouter,
+  createUploadsRouter,
 ];

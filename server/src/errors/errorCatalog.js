@@ -6,6 +6,7 @@ import { invoiceErrors } from './invoiceErrors.js';
 import { reportErrors } from './reportErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
+import { uploadErrors } from './uploadErrors.js';
 
 /** The HTTP status and default message of every refusal, by error code. */
 export const errorCatalog = {
@@ -17,4 +18,5 @@ export const errorCatalog = {
   ...reportErrors,
   ...stockErrors,
   ...tableErrors,
+  ...uploadErrors,
 };

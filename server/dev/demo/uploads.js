@@ -1,0 +1,13 @@
+import { executeStatement } from '../../src/db/query.js';
+
+/**
+ * Records the demo's backdated documents as uploaded in their time. Sending them all would raise the
+ * 48-hour alert, and delay the first real sale behind thousands of files.
+ */
+export function markDemoHistoryUploaded(pool) {
+  return executeStatement(
+    pool,
+    `UPDATE uploads SET state = 'uploaded', next_attempt_at = NULL
+     WHERE next_attempt_at IS NOT NULL AND failure_count = 0`,
+  );
+}
