@@ -1,5 +1,4 @@
 import { createAppState } from '../src/services/device/appState';
-import { createCamera } from '../src/services/device/camera';
 import { createClock } from '../src/services/device/clock';
 import { createHaptics } from '../src/services/device/haptics';
 import { createKeepAwake } from '../src/services/device/keepAwake';
@@ -7,17 +6,18 @@ import { createLocale } from '../src/services/device/locale';
 import { createRandom } from '../src/services/device/random';
 import { createSplashScreen } from '../src/services/device/splashScreen';
 import { createStorage } from '../src/services/device/storage';
-import { createSystemSettings } from '../src/services/device/systemSettings';
+import { createFakeCamera } from './fakes/camera';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secureStore';
+import { createFakeSystemSettings } from './fakes/systemSettings';
 
 /** Builds `services` with a fake for each adapter that cannot run in a browser. */
 export function createBrowserServices(config, devContext) {
   return {
     config,
     appState: createAppState(),
-    camera: createCamera(),
+    camera: createFakeCamera(devContext),
     clock: createClock(),
     haptics: createHaptics(),
     httpAdapter: createFakeHttpAdapter(devContext),
@@ -28,6 +28,6 @@ export function createBrowserServices(config, devContext) {
     secureStore: createFakeSecureStore(),
     splashScreen: createSplashScreen(),
     storage: createStorage(),
-    systemSettings: createSystemSettings(),
+    systemSettings: createFakeSystemSettings(devContext),
   };
 }

@@ -3,6 +3,7 @@ export * from './barcode.js';
 export * from './booklets.js';
 export * from './breakdown.js';
 export * from './buyer.js';
+export * from './checkout.js';
 export * from './einvoiceDeadlines.js';
 export * from './invite.js';
 export * from './invoice.js';

@@ -39,7 +39,7 @@ export async function signIn(page, { email }) {
 
 export async function openMenuEntry(page, name) {
   await getButton(page, 'Open menu').click();
-  await page.getByRole('menuitem', { name }).click();
+  await getButton(page.getByRole('navigation'), name).click();
 }
 
 export async function setDevSwitch(page, label, isOn) {

@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
+import {
+  addProduct,
+  createCartFromInvoice,
+  EMPTY_CART,
+  findProductLine,
+  getAddProductErrorCode,
+  setBuyerFieldEnabled,
+  setLineQty,
+} from '../state/cart';
+import { selectCheckoutRecord } from '../state/cartStore';
+import { evaluateCart } from '../state/evaluateCart';
+import { useActiveStore } from './useActiveStore';
+
+function useCheckoutRecord(field) {
+  const { id: storeId } = useActiveStore();
+  return useStore(useServices().cartStore, (state) => selectCheckoutRecord(state, storeId)[field]);
+}
+
+export function useCart() {
+  return useCheckoutRecord('cart');
+}
+
+export function useSuspendedCarts() {
+  return useCheckoutRecord('suspendedCarts');
+}
+
+export function useSoldProductIds() {
+  return useCheckoutRecord('soldProductIds');
+}
+
+/** Returns the invoice that was just issued, until the next sale starts. */
+export function useLastInvoice() {
+  const { id: storeId } = useActiveStore();
+  return useStore(useServices().cartStore, (state) => state.lastInvoices[storeId]);
+}
+
+export function useCartEvaluation(cart) {
+  const { t } = useTranslation();
+  const { taxType } = useActiveStore();
+  return evaluateCart(cart, { taxType, unlistedLineName: t('checkout.unlistedLineName') });
+}
+
+/** Returns stable functions that change the active store's cart. Calling them needs no re-render. */
+export function useCartActions() {
+  const { cartStore } = useServices();
+  const { id: storeId } = useActiveStore();
+
+  return useMemo(() => {
+    const { updateCart, replaceCart, removeCart, recordSale } = cartStore.getState();
+    const getCart = () => selectCheckoutRecord(cartStore.getState(), storeId).cart;
+    const setFields = (fields) => updateCart(storeId, (cart) => ({ ...cart, ...fields }));
+
+    return {
+      setFields,
+      recordSale,
+      /** Returns the line's new `{ qty }`, or the `{ errorCode }` of a limit. */
+      addProduct(product) {
+        const errorCode = getAddProductErrorCode(getCart(), product);
+        if (errorCode) {
+          return { errorCode };
+        }
+        updateCart(storeId, (cart) => addProduct(cart, product));
+        return { qty: findProductLine(getCart(), product.id).qty };
+      },
+      setLineQty: (lineId, qty) => updateCart(storeId, (cart) => setLineQty(cart, lineId, qty)),
+      setBuyerFieldEnabled: (field, isEnabled) =>
+        updateCart(storeId, (cart) => setBuyerFieldEnabled(cart, field, isEnabled)),
+      clearCart: () => updateCart(storeId, () => EMPTY_CART),
+      suspendCart: () => replaceCart(storeId, EMPTY_CART),
+      resumeCart: (cart) => replaceCart(storeId, cart),
+      removeSuspendedCart: (cartId) => removeCart(storeId, cartId),
+      refillFromInvoice: (invoice) => replaceCart(storeId, createCartFromInvoice(invoice)),
+    };
+  }, [cartStore, storeId]);
+}

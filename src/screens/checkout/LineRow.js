@@ -1,0 +1,80 @@
+import { MAX_LINE_QTY } from '@palmtill/domain';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Row } from '../../components/Row';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useServices } from '../../context/ServicesContext';
+import { formatMoney } from '../../utils/formatNumber';
+import { ProductAvatar } from '../products/ProductAvatar';
+
+// When less is left beside the stepper, the stepper moves to a line of its own.
+const DESCRIPTION_MIN_WIDTH = 160;
+
+/** A line of a cart or a stock document. `onQuantityChange(0)` means that it was removed. */
+export function LineRow({
+  product,
+  name,
+  amount,
+  detail,
+  quantity,
+  maxQuantity = MAX_LINE_QTY,
+  onQuantityChange,
+  onPress,
+}) {
+  const { haptics } = useServices();
+  const Description = onPress ? Touchable : View;
+  const hasAmount = typeof amount === 'number';
+
+  function changeQuantity(nextQuantity) {
+    haptics.playLight();
+    onQuantityChange(nextQuantity);
+  }
+
+  return (
+    <Row gap="sm" justify="flex-end" wrap style={styles.row}>
+      <Description onPress={onPress} style={styles.description}>
+        <ProductAvatar product={product ?? { name }} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.figures}>
+            {hasAmount && <Text variant="figureSmall">{formatMoney(amount)}</Text>}
+            {Boolean(detail) && (
+              <Text variant="small" color="textSecondary">
+                {detail}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Description>
+      <Stepper
+        removable
+        label={name}
+        value={quantity}
+        max={maxQuantity}
+        onChange={changeQuantity}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { paddingVertical: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
+  description: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexBasis: DESCRIPTION_MIN_WIDTH,
+    gap: theme.spacing.md,
+  },
+  texts: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: theme.spacing.sm,
+  },
+}));
