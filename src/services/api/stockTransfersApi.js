@@ -1,0 +1,27 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createStockTransfersApi(client) {
+  return {
+    /** @returns {Promise<Schemas['StockTransferPage']>} */
+    listTransfers: (cursor) => client.get('/stock-transfers', { params: { cursor } }),
+
+    /** @returns {Promise<Schemas['StockTransfer']>} */
+    getTransfer: (transferId) => client.get(`/stock-transfers/${transferId}`),
+
+    /**
+     * @param {Schemas['StockTransferInput']} transfer
+     * @returns {Promise<Schemas['StockTransfer']>}
+     */
+    sendTransfer: (transfer) => client.post('/stock-transfers', transfer),
+
+    /**
+     * @param {Schemas['StockTransferReceiptLineInput'][]} lines
+     * @returns {Promise<Schemas['StockTransfer']>}
+     */
+    receiveTransfer: (transferId, lines) =>
+      client.post(`/stock-transfers/${transferId}/receive`, { lines }),
+
+    /** @returns {Promise<Schemas['StockTransfer']>} */
+    cancelTransfer: (transferId) => client.post(`/stock-transfers/${transferId}/cancel`),
+  };
+}
