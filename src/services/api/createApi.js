@@ -1,4 +1,5 @@
 import { createInvoicesApi } from './invoicesApi';
+import { createNumbersApi } from './numbersApi';
 import { createPurchasesApi } from './purchasesApi';
 import { createReportsApi } from './reportsApi';
 import { createStockCountsApi } from './stockCountsApi';
@@ -10,6 +11,7 @@ import { createSuppliersApi } from './suppliersApi';
 export function createApi(client) {
   return {
     invoices: createInvoicesApi(client),
+    numbers: createNumbersApi(client),
     purchases: createPurchasesApi(client),
     reports: createReportsApi(client),
     stockCounts: createStockCountsApi(client),

@@ -1,4 +1,5 @@
 import catalog from './catalog';
+import connection from './connection';
 import input from './input';
 import invoices from './invoices';
 import reports from './reports';
@@ -6,6 +7,7 @@ import table from './table';
 
 export default {
   ...catalog,
+  ...connection,
   ...input,
   ...invoices,
   ...reports,

@@ -1,0 +1,135 @@
+import { createStore } from 'zustand/vanilla';
+import { coalesceCalls, createMutex, ignoreError } from './concurrency';
+import { createQueueSender } from './queueSender';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+// The server may have stored such an invoice, and its stock would then count the sale already.
+function hasUnknownOutcome({ invoice, error }) {
+  return Boolean(invoice) && ['network', 'timeout'].includes(error?.kind);
+}
+
+/**
+ * Creates the coordinator that decides when the queue is sent and when server data is refreshed.
+ * Its state is `{ isOnline }`.
+ */
+export function createSyncCoordinator(dependencies) {
+  const { session, queue, catalog, numberSync, queryClient, refreshStores } = dependencies;
+  const { network, appState, clock } = dependencies;
+  const state = createStore(() => ({ isOnline: true }));
+  const sender = createQueueSender(dependencies);
+  // Sends and catalog fetches alternate, so fetched stock includes exactly the invoices sent so far.
+  const runExclusive = createMutex();
+  let isRunning = false;
+  let cleanups = [];
+  let retryTimer;
+
+  const isDue = (entry) => entry.retryAtMs <= clock.now().getTime();
+  const canSync = () => isRunning && state.getState().isOnline && session.getState().user !== null;
+
+  function scheduleRetry() {
+    clearTimeout(retryTimer);
+    const retryTimes = sender.listSendableEntries().map((entry) => entry.retryAtMs);
+    if (!canSync() || retryTimes.length === 0) return;
+    // The cap keeps the delay valid after the phone's clock was set back.
+    const delayMs = Math.min(Math.min(...retryTimes) - clock.now(), REFRESH_INTERVAL_MS);
+    retryTimer = setTimeout(() => sendDueEntries().then(scheduleRetry), Math.max(delayMs, 0));
+  }
+
+  async function sendEntries(isSelected) {
+    const sentCount = await sender.sendEntries(isSelected);
+    scheduleRetry();
+    if (sentCount > 0) queryClient.invalidateQueries();
+  }
+
+  async function sendDueEntries() {
+    if (canSync() && sender.listSendableEntries().some(isDue)) {
+      await runExclusive(() => sendEntries(isDue));
+    }
+  }
+
+  const syncCatalog = coalesceCalls(runExclusive, async () => {
+    const { activeStoreId } = session.getState();
+    const unsettledEntry = queue
+      .getState()
+      .entries.find((entry) => entry.storeId === activeStoreId && hasUnknownOutcome(entry));
+    if (unsettledEntry && catalog.getState().isLoaded) return;
+    await catalog.fetchChanges();
+  });
+
+  async function requestSync() {
+    await sendDueEntries();
+    if (!canSync()) return;
+    await Promise.all([numberSync.refreshNumbers().catch(ignoreError), syncCatalog()]);
+  }
+
+  function refreshInBackground() {
+    if (!canSync() || !appState.isActive()) return;
+    refreshStores().catch(ignoreError);
+    requestSync();
+  }
+
+  const sendAllEntries = () => runExclusive(() => sendEntries(() => true));
+
+  async function resumeSync(isOnline) {
+    state.setState({ isOnline });
+    if (!canSync()) return;
+    await sendAllEntries();
+    refreshInBackground();
+  }
+
+  function handleResume(isOnline) {
+    resumeSync(isOnline).then(() => canSync() && queryClient.invalidateQueries());
+  }
+
+  return {
+    ...state,
+    /** Sends the entries whose backoff has ended. */
+    sendDueEntries,
+    /** Sends every entry, whatever its backoff. */
+    sendAllEntries,
+    /** Sends what is due, then refreshes the active store's numbers and catalog. */
+    requestSync,
+
+    async retryQueue() {
+      await sendAllEntries();
+      await requestSync();
+    },
+
+    /** Resolves once the server has the invoice, and rejects with the cause if it does not. */
+    async syncInvoice(invoiceId) {
+      const isSelected = (entry) => entry.invoiceId === invoiceId;
+      if (!queue.getState().entries.some(isSelected)) return;
+      await runExclusive(() => sendEntries(isSelected));
+      const failedEntry = queue
+        .getState()
+        .entries.find((entry) => isSelected(entry) && entry.error);
+      if (failedEntry) throw failedEntry.error;
+    },
+
+    async refreshCatalog() {
+      await runExclusive(() => sendEntries((entry) => isDue(entry) || hasUnknownOutcome(entry)));
+      await syncCatalog();
+    },
+
+    async start() {
+      isRunning = true;
+      const refreshTimer = setInterval(refreshInBackground, REFRESH_INTERVAL_MS);
+      cleanups = [
+        () => clearInterval(refreshTimer),
+        () => clearTimeout(retryTimer),
+        network.subscribe((isOnline) => {
+          if (isOnline !== state.getState().isOnline) handleResume(isOnline);
+        }),
+        // iOS delivers no network events in the background.
+        appState.subscribe((isActive) => isActive && network.fetchIsOnline().then(handleResume)),
+      ];
+      resumeSync(await network.fetchIsOnline());
+    },
+
+    stop() {
+      isRunning = false;
+      cleanups.forEach((cleanUp) => cleanUp());
+    },
+  };
+}
