@@ -35,6 +35,16 @@ paths:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}'
   /invoices/{id}/print-count:
     $ref: './openapi/invoices.yaml#/paths/~1invoices~1{id}~1print-count'
+  /number-ranges:
+    $ref: './openapi/numbers.yaml#/paths/~1number-ranges'
+  /number-ranges/reserve:
+    $ref: './openapi/numbers.yaml#/paths/~1number-ranges~1reserve'
+  /number-ranges/{id}:
+    $ref: './openapi/numbers.yaml#/paths/~1number-ranges~1{id}'
+  /number-blocks/{id}/return:
+    $ref: './openapi/numbers.yaml#/paths/~1number-blocks~1{id}~1return'
+  /number-availability:
+    $ref: './openapi/numbers.yaml#/paths/~1number-availability'
   /product-imports/preview:
     $ref: './openapi/product-files.yaml#/paths/~1product-imports~1preview'
   /product-imports:

@@ -2,6 +2,7 @@ import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes
 import { createCategoriesRouter } from './features/categories/routes.js';
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
+import { createNumbersRouter } from './features/numbers/routes.js';
 import { createProductFilesRouter } from './features/productFiles/routes.js';
 import { createProductPhotosRouter } from './features/productPhotos/routes.js';
 import { createProductsRouter } from './features/products/routes.js';
@@ -27,6 +28,7 @@ export const routerFactories = [
   createAuthRouter,
   createCategoriesRouter,
   createInvitesRouter,
+  createNumbersRouter,
   createProductFilesRouter,
   createProductPhotosRouter,
   createProductsRouter,

@@ -3,6 +3,7 @@ import { catalogErrors } from './catalogErrors.js';
 import { commonErrors } from './commonErrors.js';
 import { inputErrors } from './inputErrors.js';
 import { invoiceErrors } from './invoiceErrors.js';
+import { numberErrors } from './numberErrors.js';
 import { reportErrors } from './reportErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
@@ -15,6 +16,7 @@ export const errorCatalog = {
   ...commonErrors,
   ...inputErrors,
   ...invoiceErrors,
+  ...numberErrors,
   ...reportErrors,
   ...stockErrors,
   ...tableErrors,

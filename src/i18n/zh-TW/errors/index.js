@@ -2,6 +2,7 @@ import catalog from './catalog';
 import connection from './connection';
 import input from './input';
 import invoices from './invoices';
+import numbers from './numbers';
 import reports from './reports';
 import table from './table';
 
@@ -10,6 +11,7 @@ export default {
   ...connection,
   ...input,
   ...invoices,
+  ...numbers,
   ...reports,
   ...table,
 };

@@ -1,0 +1,15 @@
+export const numberErrors = {
+  PERIOD_INVALID: { status: 400, message: 'A period is yyyyMM of its odd first month.' },
+  RANGE_PREFIX_INVALID: { status: 400, message: 'The prefix must be two letters.' },
+  RANGE_END_BEFORE_START: { status: 400, message: 'The end number is below the start number.' },
+  PERIOD_ENDED: { status: 409, message: 'The numbers of an ended period cannot be changed.' },
+  RANGE_OVERLAP: { status: 409, message: 'These numbers overlap another range.' },
+  RANGE_IN_USE: { status: 409, message: 'Invoices were already issued from this range.' },
+  RANGE_RESERVED: { status: 409, message: 'A phone still holds numbers of this range.' },
+  NO_INVOICE_NUMBERS: { status: 409, message: 'Add invoice numbers in E-invoice Management' },
+  NUMBERS_ON_OTHER_DEVICES: { status: 409, message: 'Other phones hold all remaining numbers.' },
+  LAST_BLOCK_WITHHELD: { status: 409, message: 'The last block is kept for a phone in checkout.' },
+  RESERVE_LIMIT_REACHED: { status: 409, message: 'This phone cannot reserve more numbers.' },
+  NUMBER_NOT_RESERVED: { status: 409, message: 'The number is not an unused one of this phone.' },
+  NOT_ENOUGH_NUMBERS: { status: 409, message: 'There are too few unreserved invoice numbers.' },
+};
