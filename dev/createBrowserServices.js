@@ -7,6 +7,7 @@ import { createRandom } from '../src/services/device/random';
 import { createSplashScreen } from '../src/services/device/splashScreen';
 import { createStorage } from '../src/services/device/storage';
 import { createFakeCamera } from './fakes/camera';
+import { createFakeDatePicker } from './fakes/datePicker';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secureStore';
@@ -19,6 +20,7 @@ export function createBrowserServices(config, devContext) {
     appState: createAppState(),
     camera: createFakeCamera(devContext),
     clock: createClock(),
+    datePicker: createFakeDatePicker(devContext),
     haptics: createHaptics(),
     httpAdapter: createFakeHttpAdapter(devContext),
     keepAwake: createKeepAwake(),

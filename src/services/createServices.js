@@ -1,6 +1,7 @@
 import { createAppState } from './device/appState';
 import { createCamera } from './device/camera';
 import { createClock } from './device/clock';
+import { createDatePicker } from './device/datePicker';
 import { createHaptics } from './device/haptics';
 import { createHttpAdapter } from './device/httpAdapter';
 import { createKeepAwake } from './device/keepAwake';
@@ -19,6 +20,7 @@ export function createServices(config) {
     appState: createAppState(),
     camera: createCamera(),
     clock: createClock(),
+    datePicker: createDatePicker(),
     haptics: createHaptics(),
     httpAdapter: createHttpAdapter(),
     keepAwake: createKeepAwake(),

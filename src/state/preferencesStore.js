@@ -10,13 +10,14 @@ export async function loadPreferencesStore({ storage, locale }) {
     systemLanguage: locale.getLanguage(),
     selectedLanguage: null,
     appearance: 'system',
+    dismissedSetupStoreIds: [],
   });
   const preferencesStore = createStore(
     persist(createInitialState, {
       name: 'preferences',
       version: 1,
       storage: createJSONStorage(() => storage),
-      partialize: ({ selectedLanguage, appearance }) => ({ selectedLanguage, appearance }),
+      partialize: ({ systemLanguage, ...selections }) => selections,
       skipHydration: true,
     }),
   );
