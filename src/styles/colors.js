@@ -24,6 +24,7 @@ export const lightPalette = {
     textOnFill: '#4B5563',
     accent: '#2563EB',
     mutedBar: '#BFDBFE',
+    cartBar: '#1F2937',
   },
   tones: {
     info: { tint: '#EFF6FF', text: '#1D4ED8' },
@@ -55,6 +56,7 @@ export const darkPalette = {
     textOnFill: '#D1D5DB',
     accent: '#60A5FA',
     mutedBar: '#1E3A8A',
+    cartBar: '#374151',
   },
   tones: {
     info: { tint: '#172554', text: '#93C5FD' },

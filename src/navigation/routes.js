@@ -1,0 +1,4 @@
+import { reportRoutes } from '../screens/reports/routes';
+
+/** Every screen, as `{ name, component, access, path? }`. `path` is its deep link. */
+export const routes = [...reportRoutes];
