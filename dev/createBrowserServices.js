@@ -3,11 +3,13 @@ import { createClock } from '../src/services/device/clock';
 import { createHaptics } from '../src/services/device/haptics';
 import { createKeepAwake } from '../src/services/device/keepAwake';
 import { createLocale } from '../src/services/device/locale';
+import { createPhotos } from '../src/services/device/photos';
 import { createRandom } from '../src/services/device/random';
 import { createSplashScreen } from '../src/services/device/splashScreen';
 import { createStorage } from '../src/services/device/storage';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeDatePicker } from './fakes/datePicker';
+import { createFakeFiles } from './fakes/files';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secureStore';
@@ -21,11 +23,13 @@ export function createBrowserServices(config, devContext) {
     camera: createFakeCamera(devContext),
     clock: createClock(),
     datePicker: createFakeDatePicker(devContext),
+    files: createFakeFiles(),
     haptics: createHaptics(),
     httpAdapter: createFakeHttpAdapter(devContext),
     keepAwake: createKeepAwake(),
     locale: createLocale(),
     network: createFakeNetwork(devContext),
+    photos: createPhotos(),
     random: createRandom(),
     secureStore: createFakeSecureStore(),
     splashScreen: createSplashScreen(),

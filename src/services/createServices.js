@@ -2,11 +2,13 @@ import { createAppState } from './device/appState';
 import { createCamera } from './device/camera';
 import { createClock } from './device/clock';
 import { createDatePicker } from './device/datePicker';
+import { createFiles } from './device/files';
 import { createHaptics } from './device/haptics';
 import { createHttpAdapter } from './device/httpAdapter';
 import { createKeepAwake } from './device/keepAwake';
 import { createLocale } from './device/locale';
 import { createNetwork } from './device/network';
+import { createPhotos } from './device/photos';
 import { createRandom } from './device/random';
 import { createSecureStore } from './device/secureStore';
 import { createSplashScreen } from './device/splashScreen';
@@ -21,11 +23,13 @@ export function createServices(config) {
     camera: createCamera(),
     clock: createClock(),
     datePicker: createDatePicker(),
+    files: createFiles(),
     haptics: createHaptics(),
     httpAdapter: createHttpAdapter(),
     keepAwake: createKeepAwake(),
     locale: createLocale(),
     network: createNetwork(),
+    photos: createPhotos(),
     random: createRandom(),
     secureStore: createSecureStore(),
     splashScreen: createSplashScreen(),

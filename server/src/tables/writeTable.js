@@ -38,7 +38,7 @@ async function writeSheet(workbook, { name, columns, rows }) {
   }));
   sheet.getRow(1).font = { bold: true };
   let rowCount = 0;
-  for (const row of rows) {
+  for await (const row of rows) {
     sheet.addRow(columns.map(({ key }) => escapeCell(row[key] ?? null))).commit();
     rowCount += 1;
     if (rowCount % BATCH_ROW_COUNT === 0) await setImmediate();
@@ -48,7 +48,7 @@ async function writeSheet(workbook, { name, columns, rows }) {
 
 /**
  * Writes an .xlsx workbook. A sheet is `{ name, columns, rows }`, a column
- * `{ key, header, type?: 'text' | 'integer', width? }`, and a row an object with the columns' keys.
+ * `{ key, header, type?: 'text' | 'integer', width? }`, and `rows` an iterable of objects.
  */
 export async function writeWorkbook(sheets) {
   const stream = new PassThrough();

@@ -1,0 +1,56 @@
+import { getTaipeiDay } from '@palmtill/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../context/ServicesContext';
+import { useStoreMutation } from './useStoreMutation';
+
+/** Takes `{ format, template? }`, downloads that file and opens the share sheet. */
+export function useExportProducts() {
+  const { t, i18n } = useTranslation();
+  const { clock, files } = useServices();
+  return useStoreMutation({
+    invalidates: [],
+    mutationFn: async (api, { format, template = false }) => {
+      const params = { format, template, language: i18n.language };
+      const bytes = await api.productFiles.exportProducts(params);
+      const baseName = template
+        ? t('productFiles.templateFileName')
+        : t('productFiles.exportFileName', { day: getTaipeiDay(clock.now()) });
+      await files.shareFile({ name: `${baseName}.${format}`, bytes });
+    },
+  });
+}
+
+/**
+ * The steps of an import. `draft` is `{ id, file, updateStock, preview }` once the server has
+ * checked a file, and `uploadFraction` is the progress of the request under way.
+ */
+export function useProductImport() {
+  const { language } = useTranslation().i18n;
+  const { random } = useServices();
+  const [draft, setDraft] = useState(null);
+  const [uploadFraction, setUploadFraction] = useState(0);
+
+  function uploadFile(sendFile, file, params) {
+    setUploadFraction(0);
+    return sendFile(file.bytes, { language, ...params }, ({ progress = 0 }) =>
+      setUploadFraction(progress),
+    );
+  }
+
+  const previewMutation = useStoreMutation({
+    invalidates: [],
+    mutationFn: (api, { file, updateStock }) =>
+      uploadFile(api.productFiles.previewImport, file, { updateStock }),
+    onSuccess: (preview, request) => setDraft({ id: random.createId(), ...request, preview }),
+    onError: () => setDraft(null),
+  });
+
+  const importMutation = useStoreMutation({
+    refreshCatalog: true,
+    mutationFn: (api, { id, file, updateStock }) =>
+      uploadFile(api.productFiles.importProducts, file, { id, updateStock }),
+  });
+
+  return { draft, uploadFraction, previewMutation, importMutation };
+}

@@ -1,0 +1,19 @@
+import { useStoreMutation } from './useStoreMutation';
+
+/** Takes `{ id, isNew, fields, photo? }`. A newly picked `photo` is uploaded first. */
+export function useSaveProduct() {
+  return useStoreMutation({
+    refreshCatalog: true,
+    mutationFn: async ({ products }, { id, isNew, fields, photo }) => {
+      if (photo) await products.uploadPhoto(photo);
+      return isNew ? products.createProduct({ id, ...fields }) : products.updateProduct(id, fields);
+    },
+  });
+}
+
+export function useDeleteProduct() {
+  return useStoreMutation({
+    refreshCatalog: true,
+    mutationFn: (api, productId) => api.products.deleteProduct(productId),
+  });
+}

@@ -1,0 +1,21 @@
+export default {
+  title: 'Categories',
+  add: 'Add category',
+  newCategory: 'New category',
+  edit: 'Edit categories',
+  editHint: 'Rename, reorder or delete',
+  rename: 'Rename category',
+  delete: 'Delete category',
+  name: 'Category name',
+  namePlaceholder: 'Such as Drinks',
+  orderHint: 'Checkout shows categories in this order. Tap one to rename or delete it.',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  emptyTitle: 'No categories yet',
+  emptyMessage: 'Categories make products quick to find at checkout.',
+  deleteEmptyMessage: 'It has no products.',
+  deleteMoveMessage_one: 'Choose where its product goes.',
+  deleteMoveMessage_other: 'Choose where its {{count, number}} products go.',
+  deleteLastMessage:
+    'Its products need a category. Add another one to move them to, or delete them first.',
+};

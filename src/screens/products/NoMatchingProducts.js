@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+
+export function NoMatchingProducts() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('products.noMatchTitle')}
+      message={t('products.noMatchMessage')}
+    />
+  );
+}
