@@ -1,7 +1,9 @@
+import { createAllowancesRouter } from './features/allowances/routes.js';
 import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes.js';
 import { createCategoriesRouter } from './features/categories/routes.js';
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
+import { createInvoicesRouter } from './features/invoices/routes.js';
 import { createNumbersRouter } from './features/numbers/routes.js';
 import { createProductFilesRouter } from './features/productFiles/routes.js';
 import { createProductPhotosRouter } from './features/productPhotos/routes.js';
@@ -15,6 +17,7 @@ import { createStoresRouter } from './features/stores/routes.js';
 import { createSuppliersRouter } from './features/suppliers/routes.js';
 import { createUnusedNumbersRouter } from './features/unusedNumbers/routes.js';
 import { createUploadsRouter } from './features/uploads/routes.js';
+import { createVoidsRouter } from './features/voids/routes.js';
 
 /** Routers that are mounted before authentication. */
 export const publicRouterFactories = [
@@ -25,9 +28,11 @@ export const publicRouterFactories = [
 
 /** Routers that require a session. */
 export const routerFactories = [
+  createAllowancesRouter,
   createAuthRouter,
   createCategoriesRouter,
   createInvitesRouter,
+  createInvoicesRouter,
   createNumbersRouter,
   createProductFilesRouter,
   createProductPhotosRouter,
@@ -41,4 +46,5 @@ export const routerFactories = [
   createSuppliersRouter,
   createUnusedNumbersRouter,
   createUploadsRouter,
+  createVoidsRouter,
 ];

@@ -1,21 +1,29 @@
+import allowances from './allowances';
 import categories from './categories';
 import common from './common';
 import errors from './errors';
 import home from './home';
+import invoices from './invoices';
+import lookup from './lookup';
 import menu from './menu';
 import productFiles from './productFiles';
 import products from './products';
 import reports from './reports';
 import scanner from './scanner';
+import voids from './voids';
 
 export default {
+  allowances,
   categories,
   common,
   errors,
   home,
+  invoices,
+  lookup,
   menu,
   productFiles,
   products,
   reports,
   scanner,
+  voids,
 };

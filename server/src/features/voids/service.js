@@ -8,6 +8,7 @@ import { findOpenShiftId } from '../shifts/queries.js';
 import { applyStockMoves } from '../stock/ledger.js';
 import { findStore } from '../stores/queries.js';
 import { enqueueUploads } from '../uploads/queries.js';
+import { insertInvoiceVoid } from './queries.js';
 
 async function assertVoidAllowed(db, actor, { invoice, isProofReturned, now }) {
   const { cashierCanVoid } = await findStore(db, actor.storeId);

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useQueueActions } from './useQueue';
+import { useStoreMutation } from './useStoreMutation';
+
+/**
+ * Syncs the invoice if it is still queued, then calls `sendRequest(api, body)`. The body's `id`
+ * lasts as long as the calling component, so a second attempt repeats the first.
+ */
+function useInvoiceMutation(invoiceId, sendRequest) {
+  const { random } = useServices();
+  const { syncInvoice } = useQueueActions();
+  const [id] = useState(random.createId);
+
+  return useStoreMutation({
+    mutationFn: async (api, fields) => {
+      await syncInvoice(invoiceId);
+      return sendRequest(api, { id, ...fields });
+    },
+    refreshCatalog: true,
+  });
+}
+
+/** Takes `{ reason, isProofReturned }`. */
+export function useVoidInvoice(invoiceId) {
+  return useInvoiceMutation(invoiceId, (api, body) => api.invoices.voidInvoice(invoiceId, body));
+}
+
+/** Takes `{ lines: [{ lineId, qty, amount }] }`. */
+export function useCreateAllowance(invoiceId) {
+  return useInvoiceMutation(invoiceId, (api, body) =>
+    api.invoices.createAllowance(invoiceId, body),
+  );
+}
+
+/** Takes `{ reason }`. */
+export function useVoidAllowance({ id, invoiceId }) {
+  return useInvoiceMutation(invoiceId, (api, body) => api.invoices.voidAllowance(id, body));
+}

@@ -1,0 +1,43 @@
+export default {
+  title: '發票明細',
+  statuses: { issued: '已開立', voided: '已作廢' },
+  uploadStates: { pending: '待上傳', uploaded: '已上傳', failed: '上傳失敗' },
+  paymentMethods: { cash: '現金', card: '信用卡', mobile: '行動支付', transfer: '轉帳' },
+  allowanceTotal: '折讓 {{amount}}',
+
+  discount: '折扣',
+  percentDiscount: '折扣 {{percent}}%（{{payableRate}}折）',
+  taxExempt: '免稅',
+  taxLabels: { taxable: '內含營業稅（5%）', zero: '營業稅（零稅率）' },
+  total: '總計',
+
+  fields: {
+    orderNumber: '訂單編號',
+    buyerTaxId: '買方統一編號',
+    carrier: '載具',
+    donationCode: '捐贈碼',
+    paymentMethod: '付款方式',
+    cashReceived: '實收',
+    changeDue: '找零',
+    randomCode: '隨機碼',
+    printCount: '列印次數',
+  },
+  paperless: '雲端發票',
+  notPrintedYet: '尚未列印',
+  printCount_other: '{{count}} 次',
+
+  voidDeadline: '{{day}}（含）前可作廢',
+  voidedAt: '已於 {{time}} 作廢',
+  syncFailed: '已保存在本機，但同步失敗',
+  uploadFailed: '上傳財政部失敗',
+  seeCause: '查看原因',
+  tellOwner: '請通知店主。',
+
+  void: '作廢',
+  allowance: '折讓',
+  print: '列印',
+  reprint: '補印',
+  printDetails: '列印明細',
+  sharePdf: '分享 PDF',
+  reissue: '以相同品項重開',
+};

@@ -1,0 +1,16 @@
+export default {
+  title: '作廢／折讓／列印',
+  placeholder: '發票號碼、金額、統編、載具',
+  groups: { printed: '已列印', notPrinted: '未列印' },
+  showOlder: '顯示更早的發票',
+  offline: '目前離線，只顯示保存在本機的發票。',
+  noMatch: '找不到發票',
+  searchHint: '可輸入發票號碼末幾碼、總計金額、統一編號、載具或訂單編號。',
+  empty: '還沒有發票',
+  emptyHint: '結帳後，可在這裡查詢發票並列印、作廢或折讓。',
+  scan: '掃描發票',
+  scanHint: '請對準條碼或左側 QR Code',
+  notInvoiceCode: '這不是發票的條碼',
+  otherSeller: '這是其他店家開立的發票',
+  notIssuedHere: '{{number}} 不是本店開立的發票',
+};

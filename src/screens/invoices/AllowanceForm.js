@@ -1,0 +1,91 @@
+import { buildAllowance, getAllowableAmount, sumBy } from '@palmtill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { ValueRow } from '../../components/ValueRow';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useToast } from '../../hooks/useToast';
+import { formatMoney } from '../../utils/formatNumber';
+import { AllowanceLineEditor } from './AllowanceLineEditor';
+import { AllowanceLines } from './AllowanceLines';
+import { FooterHint } from './FooterHint';
+import { InvoiceSummaryCard } from './InvoiceSummaryCard';
+import { useAllowanceForm } from './useAllowanceForm';
+import { useSuccessEffect } from './useSuccessEffect';
+
+export function AllowanceForm({ invoice, mutation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const { form, allowableLines, lines, errorCode, selectAllLines } = useAllowanceForm(invoice);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const amount = formatMoney(sumBy(lines, (line) => line.amount));
+  const ruleMessage = errorCode && t(`errors.${errorCode}`);
+  const disabledReason = isOnline ? ruleMessage : t('allowances.needsConnection');
+
+  useSuccessEffect(mutation, () => {
+    toast.showSuccess(t('allowances.issued', { amount }));
+    navigation.goBack();
+  });
+
+  function closeDialog() {
+    setIsConfirming(false);
+    mutation.reset();
+  }
+
+  const footer = (
+    <>
+      <ValueRow
+        label={t('allowances.remaining')}
+        value={formatMoney(getAllowableAmount(invoice))}
+      />
+      <Button
+        title={t('allowances.issue')}
+        detail={amount}
+        disabled={Boolean(disabledReason)}
+        onPress={() => setIsConfirming(true)}
+      />
+      <FooterHint text={disabledReason} />
+    </>
+  );
+
+  return (
+    <Screen title={t('invoices.allowance')} footer={footer}>
+      <InvoiceSummaryCard invoice={invoice} />
+      <Row wrap gap="none" justify="space-between">
+        <Text role="heading" variant="heading">
+          {t('allowances.items')}
+        </Text>
+        <TextButton title={t('allowances.returnAll')} onPress={selectAllLines} />
+      </Row>
+      {allowableLines.map((line, index) => (
+        <AllowanceLineEditor key={line.id} control={form.control} index={index} line={line} />
+      ))}
+      <Text variant="small" color="textSecondary" align="center">
+        {t('allowances.priceReductionHint')}
+      </Text>
+      <Dialog
+        visible={isConfirming && !mutation.isSuccess}
+        icon="return-down-back-outline"
+        title={t('allowances.confirmTitle', { amount })}
+        message={t('allowances.confirmMessage', { number: invoice.number })}
+        loading={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate({ lines })}
+        onCancel={closeDialog}
+      >
+        <AllowanceLines lines={buildAllowance(invoice, lines).lines} />
+      </Dialog>
+      <DiscardChangesDialog when={form.formState.isDirty && !mutation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { getVoidDeadline } from '@palmtill/domain';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useIsOwner } from '../../hooks/useActiveStore';
+import { useFormat } from '../../hooks/useFormat';
+import { usePrinting } from '../../hooks/usePrinting';
+import { PrintPrompt } from '../printer/PrintPrompt';
+import { AllowanceSection } from './AllowanceSection';
+import { InvoiceActions } from './InvoiceActions';
+import { InvoiceBanners } from './InvoiceBanners';
+import { InvoiceFieldsCard } from './InvoiceFieldsCard';
+import { InvoiceLoader } from './InvoiceLoader';
+import { ReceiptCard } from './ReceiptCard';
+import { useVoidErrorCode } from './useVoidErrorCode';
+
+export function InvoiceDetailScreen({ route }) {
+  const { t } = useTranslation();
+
+  return (
+    <InvoiceLoader invoiceId={route.params.invoiceId} title={t('invoices.title')}>
+      {(invoice, refetch) => <InvoiceDetail invoice={invoice} onRefresh={refetch} />}
+    </InvoiceLoader>
+  );
+}
+
+function InvoiceDetail({ invoice, onRefresh }) {
+  const { t } = useTranslation();
+  const printing = usePrinting();
+  const shareAction = {
+    icon: 'share-outline',
+    label: t('invoices.sharePdf'),
+    onPress: () => printing.shareInvoices([invoice]),
+  };
+
+  return (
+    <Screen
+      title={t('invoices.title')}
+      actions={invoice.status === 'issued' ? [shareAction] : []}
+      footer={<InvoiceActions invoice={invoice} printing={printing} />}
+      onRefresh={onRefresh}
+    >
+      <InvoiceBanners invoice={invoice} />
+      <ReceiptCard invoice={invoice} />
+      {invoice.allowances.length > 0 && <AllowanceSection invoice={invoice} printing={printing} />}
+      <InvoiceFieldsCard invoice={invoice} />
+      <VoidDeadlineNote invoice={invoice} />
+      <PrintPrompt prompt={printing.prompt} />
+    </Screen>
+  );
+}
+
+function VoidDeadlineNote({ invoice }) {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormat();
+  const isOwner = useIsOwner();
+  const errorCode = useVoidErrorCode(invoice);
+  if (errorCode) return null;
+
+  const lastVoidTime = isOwner ? getVoidDeadline(invoice.issuedAt) - 1 : invoice.issuedAt;
+  return (
+    <Text variant="small" color="textSecondary" align="center">
+      {t('invoices.voidDeadline', { day: formatMonthDay(lastVoidTime) })}
+    </Text>
+  );
+}

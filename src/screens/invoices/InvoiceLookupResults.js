@@ -1,0 +1,119 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/CardSegment';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { ErrorState } from '../../components/ErrorState';
+import { List } from '../../components/List';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { Text } from '../../components/Text';
+import { useInvoiceList } from '../../hooks/useInvoices';
+import { useQueueActions } from '../../hooks/useQueue';
+import { InvoiceRow } from './InvoiceRow';
+
+// Small, so that the second group starts within a short scroll.
+const PAGE_SIZE = 20;
+
+function buildGroupRows(group, invoices) {
+  if (invoices.length === 0) return [];
+  const invoiceRows = invoices.map((invoice, index) => ({
+    type: 'invoice',
+    key: invoice.id,
+    invoice,
+    isFirst: index === 0,
+    isLast: index === invoices.length - 1,
+  }));
+  return [{ type: 'heading', key: group }, ...invoiceRows];
+}
+
+function buildRows(invoices, getPrintCount) {
+  const printedInvoices = invoices.filter((invoice) => getPrintCount(invoice) > 0);
+  const unprintedInvoices = invoices.filter((invoice) => getPrintCount(invoice) === 0);
+  return [
+    ...buildGroupRows('notPrinted', unprintedInvoices),
+    ...buildGroupRows('printed', printedInvoices),
+  ];
+}
+
+/** The invoices that match `search`, or the latest ones, grouped as Not printed and Printed. */
+export function InvoiceLookupResults({ search, onPressInvoice }) {
+  const { t } = useTranslation();
+  const { getPrintCount } = useQueueActions();
+  const list = useInvoiceList({ search, limit: PAGE_SIZE });
+  const rows = buildRows(list.invoices, getPrintCount);
+
+  function renderRow({ item, index }) {
+    if (item.type === 'heading') {
+      return (
+        <Text role="heading" variant="heading" style={styles.heading(index === 0)}>
+          {t(`lookup.groups.${item.key}`)}
+        </Text>
+      );
+    }
+    return (
+      <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+        <InvoiceRow showsDate invoice={item.invoice} onPress={onPressInvoice} />
+      </CardSegment>
+    );
+  }
+
+  const nextPageButton = (
+    <Button
+      compact
+      variant="neutral"
+      title={t('lookup.showOlder')}
+      loading={list.isFetchingNextPage}
+      onPress={list.fetchNextPage}
+    />
+  );
+
+  return (
+    <List
+      card={false}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      header={rows.length > 0 && Boolean(list.error) && <PartialResultsBanner list={list} />}
+      footer={list.hasNextPage && nextPageButton}
+      empty={<EmptyResults list={list} search={search} />}
+      onRefresh={list.refetch}
+    />
+  );
+}
+
+function PartialResultsBanner({ list }) {
+  const { t } = useTranslation();
+
+  if (list.error.kind !== 'network')
+    return <ErrorBanner error={list.error} onRetry={list.refetch} />;
+  return <Banner tone="warning" icon="cloud-offline-outline" message={t('lookup.offline')} />;
+}
+
+function EmptyResults({ list, search }) {
+  const { t } = useTranslation();
+
+  if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
+  if (list.isPending) return <SkeletonRows />;
+  if (search) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('lookup.noMatch')}
+        message={t('lookup.searchHint')}
+      />
+    );
+  }
+  return (
+    <EmptyState icon="receipt-outline" title={t('lookup.empty')} message={t('lookup.emptyHint')} />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  heading: (isFirst) => ({
+    paddingTop: isFirst ? 0 : theme.spacing.xl,
+    paddingBottom: theme.spacing.sm,
+  }),
+}));

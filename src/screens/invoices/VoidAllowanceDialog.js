@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/Dialog';
+import { useVoidAllowance } from '../../hooks/useInvoiceMutations';
+import { useToast } from '../../hooks/useToast';
+import { formatMoney } from '../../utils/formatNumber';
+import { useVoidReasonForm, VoidReasonField } from './VoidReasonField';
+
+const PRESET_KEYS = ['wrongAmount', 'returnCancelled'];
+
+export function VoidAllowanceDialog({ allowance, onClose }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const form = useVoidReasonForm();
+  const mutation = useVoidAllowance(allowance);
+
+  function handleSuccess() {
+    toast.showSuccess(t('allowances.voided'));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      visible
+      destructive
+      icon="ban-outline"
+      title={t('allowances.voidTitle', { amount: formatMoney(allowance.amount) })}
+      message={t('allowances.voidMessage')}
+      confirmLabel={t('invoices.void')}
+      loading={mutation.isPending}
+      error={mutation.error}
+      onConfirm={form.handleSubmit((fields) =>
+        mutation.mutate(fields, { onSuccess: handleSuccess }),
+      )}
+      onCancel={onClose}
+    >
+      <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
+    </Dialog>
+  );
+}
