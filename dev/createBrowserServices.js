@@ -7,12 +7,14 @@ import { createPhotos } from '../src/services/device/photos';
 import { createRandom } from '../src/services/device/random';
 import { createSplashScreen } from '../src/services/device/splashScreen';
 import { createStorage } from '../src/services/device/storage';
+import { createFakeBluetooth } from './fakes/bluetooth';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeDatePicker } from './fakes/datePicker';
 import { createFakeFiles } from './fakes/files';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secureStore';
+import { createFakeSystemPrint } from './fakes/systemPrint';
 import { createFakeSystemSettings } from './fakes/systemSettings';
 
 /** Builds `services` with a fake for each adapter that cannot run in a browser. */
@@ -20,6 +22,7 @@ export function createBrowserServices(config, devContext) {
   return {
     config,
     appState: createAppState(),
+    bluetooth: createFakeBluetooth(devContext),
     camera: createFakeCamera(devContext),
     clock: createClock(),
     datePicker: createFakeDatePicker(devContext),
@@ -34,6 +37,7 @@ export function createBrowserServices(config, devContext) {
     secureStore: createFakeSecureStore(),
     splashScreen: createSplashScreen(),
     storage: createStorage(),
+    systemPrint: createFakeSystemPrint(devContext),
     systemSettings: createFakeSystemSettings(devContext),
   };
 }

@@ -1,5 +1,6 @@
 import { invoiceRoutes } from '../screens/invoices/routes';
+import { printerRoutes } from '../screens/printer/routes';
 import { reportRoutes } from '../screens/reports/routes';
 
 /** Every screen, as `{ name, component, access, path? }`. `path` is its deep link. */
-export const routes = [...invoiceRoutes, ...reportRoutes];
+export const routes = [...invoiceRoutes, ...printerRoutes, ...reportRoutes];

@@ -1,4 +1,5 @@
 import { createAppState } from './device/appState';
+import { createBluetooth } from './device/bluetooth';
 import { createCamera } from './device/camera';
 import { createClock } from './device/clock';
 import { createDatePicker } from './device/datePicker';
@@ -13,6 +14,7 @@ import { createRandom } from './device/random';
 import { createSecureStore } from './device/secureStore';
 import { createSplashScreen } from './device/splashScreen';
 import { createStorage } from './device/storage';
+import { createSystemPrint } from './device/systemPrint';
 import { createSystemSettings } from './device/systemSettings';
 
 /** Builds the phone's adapters, which `App` receives as `services`. */
@@ -20,6 +22,7 @@ export function createServices(config) {
   return {
     config,
     appState: createAppState(),
+    bluetooth: createBluetooth(),
     camera: createCamera(),
     clock: createClock(),
     datePicker: createDatePicker(),
@@ -34,6 +37,7 @@ export function createServices(config) {
     secureStore: createSecureStore(),
     splashScreen: createSplashScreen(),
     storage: createStorage(),
+    systemPrint: createSystemPrint(),
     systemSettings: createSystemSettings(),
   };
 }

@@ -6,6 +6,7 @@ import home from './home';
 import invoices from './invoices';
 import lookup from './lookup';
 import menu from './menu';
+import printer from './printer';
 import productFiles from './productFiles';
 import products from './products';
 import reports from './reports';
@@ -21,6 +22,7 @@ export default {
   invoices,
   lookup,
   menu,
+  printer,
   productFiles,
   products,
   reports,

@@ -3,6 +3,7 @@ import connection from './connection';
 import input from './input';
 import invoices from './invoices';
 import numbers from './numbers';
+import printer from './printer';
 import reports from './reports';
 import table from './table';
 
@@ -12,6 +13,7 @@ export default {
   ...input,
   ...invoices,
   ...numbers,
+  ...printer,
   ...reports,
   ...table,
 };

@@ -1,0 +1,5 @@
+import { PrinterScreen } from './PrinterScreen';
+
+export const printerRoutes = [
+  { name: 'Printer', component: PrinterScreen, access: 'member', path: 'printer' },
+];
