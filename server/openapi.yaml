@@ -69,6 +69,10 @@ paths:
     $ref: './openapi/purchases.yaml#/paths/~1purchases~1{id}~1reverse'
   /purchase-suggestions:
     $ref: './openapi/purchases.yaml#/paths/~1purchase-suggestions'
+  /range-imports/preview:
+    $ref: './openapi/range-imports.yaml#/paths/~1range-imports~1preview'
+  /range-imports:
+    $ref: './openapi/range-imports.yaml#/paths/~1range-imports'
   /sales-summary:
     $ref: './openapi/reports.yaml#/paths/~1sales-summary'
   /reports:

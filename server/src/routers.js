@@ -9,6 +9,7 @@ import { createProductFilesRouter } from './features/productFiles/routes.js';
 import { createProductPhotosRouter } from './features/productPhotos/routes.js';
 import { createProductsRouter } from './features/products/routes.js';
 import { createPurchasesRouter } from './features/purchases/routes.js';
+import { createRangeImportsRouter } from './features/rangeImports/routes.js';
 import { createReportsRouter } from './features/reports/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
 import { createStockRouter } from './features/stock/routes.js';
@@ -38,6 +39,7 @@ export const routerFactories = [
   createProductPhotosRouter,
   createProductsRouter,
   createPurchasesRouter,
+  createRangeImportsRouter,
   createReportsRouter,
   createStaffRouter,
   createStockRouter,

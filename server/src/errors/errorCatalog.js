@@ -4,6 +4,7 @@ import { commonErrors } from './commonErrors.js';
 import { inputErrors } from './inputErrors.js';
 import { invoiceErrors } from './invoiceErrors.js';
 import { numberErrors } from './numberErrors.js';
+import { rangeImportErrors } from './rangeImportErrors.js';
 import { reportErrors } from './reportErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
@@ -17,6 +18,7 @@ export const errorCatalog = {
   ...inputErrors,
   ...invoiceErrors,
   ...numberErrors,
+  ...rangeImportErrors,
   ...reportErrors,
   ...stockErrors,
   ...tableErrors,
