@@ -29,6 +29,10 @@ paths:
     $ref: './openapi/categories.yaml#/paths/~1category-order'
   /health:
     $ref: './openapi/common.yaml#/paths/~1health'
+  /devices:
+    $ref: './openapi/devices.yaml#/paths/~1devices'
+  /devices/{id}/revoke:
+    $ref: './openapi/devices.yaml#/paths/~1devices~1{id}~1revoke'
   /invoices:
     $ref: './openapi/invoices.yaml#/paths/~1invoices'
   /invoices/{id}:

@@ -57,11 +57,15 @@ export async function dropDatabase(databaseUrl) {
   await queryServer(`DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
 }
 
-/** Replaces the database with an empty, migrated one. */
-export async function recreateDatabase(databaseUrl) {
-  await dropDatabase(databaseUrl);
+export async function createDatabase(databaseUrl) {
   await queryServer(
     `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} ENCODING 'UTF8' TEMPLATE template0`,
   );
+}
+
+/** Replaces the database with an empty, migrated one. */
+export async function recreateDatabase(databaseUrl) {
+  await dropDatabase(databaseUrl);
+  await createDatabase(databaseUrl);
   await runMigrations(databaseUrl);
 }

@@ -1,6 +1,7 @@
 import { createAllowancesRouter } from './features/allowances/routes.js';
 import { createPublicAuthRouter, createAuthRouter } from './features/auth/routes.js';
 import { createCategoriesRouter } from './features/categories/routes.js';
+import { createDevicesRouter } from './features/devices/routes.js';
 import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
 import { createInvoicesRouter } from './features/invoices/routes.js';
@@ -32,6 +33,7 @@ export const routerFactories = [
   createAllowancesRouter,
   createAuthRouter,
   createCategoriesRouter,
+  createDevicesRouter,
   createInvitesRouter,
   createInvoicesRouter,
   createNumbersRouter,

@@ -1,8 +1,6 @@
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import { createLogger } from '../logger.js';
-
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+import { MIGRATIONS_DIRECTORY } from './migrationStatus.js';
 
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function runMigrations(databaseUrl) {

@@ -1,0 +1,27 @@
+import { readdir } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { queryRow, queryRows } from './query.js';
+
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+async function listAppliedMigrations(db) {
+  const { hasTable } = await queryRow(
+    db,
+    `SELECT to_regclass('migrations') IS NOT NULL AS has_table`,
+  );
+  const rows = hasTable ? await queryRows(db, 'SELECT name FROM migrations') : [];
+  return rows.map((row) => row.name);
+}
+
+/** Throws if a migration is pending, so that the server never runs on an outdated schema. */
+export async function assertMigrated(db) {
+  const appliedNames = await listAppliedMigrations(db);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const pendingFileName = fileNames.find(
+    (fileName) => fileName.endsWith('.sql') && !appliedNames.includes(basename(fileName, '.sql')),
+  );
+  if (pendingFileName) {
+    throw new Error(`Migration ${pendingFileName} is pending. Run "npm run migrate".`);
+  }
+}
