@@ -1,5 +1,6 @@
 import { createAppState } from '../src/services/device/appState';
 import { createClock } from '../src/services/device/clock';
+import { createDeviceInfo } from '../src/services/device/deviceInfo';
 import { createHaptics } from '../src/services/device/haptics';
 import { createKeepAwake } from '../src/services/device/keepAwake';
 import { createLocale } from '../src/services/device/locale';
@@ -11,6 +12,7 @@ import { createFakeBluetooth } from './fakes/bluetooth';
 import { createFakeCamera } from './fakes/camera';
 import { createFakeDatePicker } from './fakes/datePicker';
 import { createFakeFiles } from './fakes/files';
+import { createFakeGoogleSignIn } from './fakes/googleSignIn';
 import { createFakeHttpAdapter } from './fakes/httpAdapter';
 import { createFakeNetwork } from './fakes/network';
 import { createFakeSecureStore } from './fakes/secureStore';
@@ -26,7 +28,9 @@ export function createBrowserServices(config, devContext) {
     camera: createFakeCamera(devContext),
     clock: createClock(),
     datePicker: createFakeDatePicker(devContext),
+    deviceInfo: createDeviceInfo(),
     files: createFakeFiles(),
+    googleSignIn: createFakeGoogleSignIn(devContext),
     haptics: createHaptics(),
     httpAdapter: createFakeHttpAdapter(devContext),
     keepAwake: createKeepAwake(),

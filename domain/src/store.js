@@ -55,3 +55,22 @@ export function listMissingSellerFields(store) {
     store.taxType === 'zero' ? ['customsClearanceMark', 'zeroTaxRateReason'] : [];
   return ['registeredName', 'address', ...zeroRateFields].filter((field) => !store[field]);
 }
+
+export const storeDetailsSchema = storeSchema.pick({
+  name: true,
+  taxId: true,
+  taxType: true,
+  registeredName: true,
+  address: true,
+  personInCharge: true,
+  telephone: true,
+  customsClearanceMark: true,
+  zeroTaxRateReason: true,
+});
+
+/** `storeDetailsSchema` for a store that has a number range, and so can issue invoices. */
+export const sellerDetailsSchema = storeDetailsSchema.superRefine((details, context) => {
+  for (const field of listMissingSellerFields(details)) {
+    context.addIssue({ code: 'custom', path: [field], message: 'VALUE_REQUIRED' });
+  }
+});

@@ -3,7 +3,9 @@ import { createBluetooth } from './device/bluetooth';
 import { createCamera } from './device/camera';
 import { createClock } from './device/clock';
 import { createDatePicker } from './device/datePicker';
+import { createDeviceInfo } from './device/deviceInfo';
 import { createFiles } from './device/files';
+import { createGoogleSignIn } from './device/googleSignIn';
 import { createHaptics } from './device/haptics';
 import { createHttpAdapter } from './device/httpAdapter';
 import { createKeepAwake } from './device/keepAwake';
@@ -26,7 +28,9 @@ export function createServices(config) {
     camera: createCamera(),
     clock: createClock(),
     datePicker: createDatePicker(),
+    deviceInfo: createDeviceInfo(),
     files: createFiles(),
+    googleSignIn: createGoogleSignIn(config),
     haptics: createHaptics(),
     httpAdapter: createHttpAdapter(),
     keepAwake: createKeepAwake(),

@@ -1,4 +1,5 @@
 import allowances from './allowances';
+import auth from './auth';
 import categories from './categories';
 import common from './common';
 import errors from './errors';
@@ -11,10 +12,14 @@ import productFiles from './productFiles';
 import products from './products';
 import reports from './reports';
 import scanner from './scanner';
+import settings from './settings';
+import staff from './staff';
+import stores from './stores';
 import voids from './voids';
 
 export default {
   allowances,
+  auth,
   categories,
   common,
   errors,
@@ -27,5 +32,8 @@ export default {
   products,
   reports,
   scanner,
+  settings,
+  staff,
+  stores,
   voids,
 };

@@ -1,28 +1,36 @@
+import { createAuthApi } from './authApi';
 import { createCategoriesApi } from './categoriesApi';
+import { createDevicesApi } from './devicesApi';
 import { createInvoicesApi } from './invoicesApi';
 import { createNumbersApi } from './numbersApi';
 import { createProductFilesApi } from './productFilesApi';
 import { createProductsApi } from './productsApi';
 import { createPurchasesApi } from './purchasesApi';
 import { createReportsApi } from './reportsApi';
+import { createStaffApi } from './staffApi';
 import { createStockCountsApi } from './stockCountsApi';
 import { createStockMovesApi } from './stockMovesApi';
 import { createStockTransfersApi } from './stockTransfersApi';
+import { createStoresApi } from './storesApi';
 import { createSuppliersApi } from './suppliersApi';
 
 /** Binds every resource's API module to `client`. */
 export function createApi(client) {
   return {
+    auth: createAuthApi(client),
     categories: createCategoriesApi(client),
+    devices: createDevicesApi(client),
     invoices: createInvoicesApi(client),
     numbers: createNumbersApi(client),
     productFiles: createProductFilesApi(client),
     products: createProductsApi(client),
     purchases: createPurchasesApi(client),
     reports: createReportsApi(client),
+    staff: createStaffApi(client),
     stockCounts: createStockCountsApi(client),
     stockMoves: createStockMovesApi(client),
     stockTransfers: createStockTransfersApi(client),
+    stores: createStoresApi(client),
     suppliers: createSuppliersApi(client),
   };
 }

@@ -1,4 +1,6 @@
+import accounts from './accounts';
 import catalog from './catalog';
+import common from './common';
 import connection from './connection';
 import input from './input';
 import invoices from './invoices';
@@ -8,7 +10,9 @@ import reports from './reports';
 import table from './table';
 
 export default {
+  ...accounts,
   ...catalog,
+  ...common,
   ...connection,
   ...input,
   ...invoices,

@@ -1,0 +1,17 @@
+export default {
+  GOOGLE_SIGN_IN_FAILED: 'Google 登入未完成。',
+  ID_TOKEN_INVALID: '無法驗證您的 Google 帳號。',
+  STORE_LIMIT_REACHED: '一個帳號最多可擁有 {{maxStoreCount}} 家商店。',
+  TAX_ID_LOCKED: '商店已有字軌號碼，無法變更統一編號。',
+  SELLER_FIELD_REQUIRED: '開立電子發票需要營業人名稱與地址；零稅率另需通關方式與原因。',
+  QR_KEY_INVALID: '金鑰為 32 個字元，僅含 0-9 與 A-F',
+  EMAIL_INVALID: '請輸入一個電子郵件地址，例如 name@gmail.com',
+  ALREADY_A_MEMBER: '對方已經加入這家商店。',
+  ALREADY_INVITED: '已邀請過這個信箱，可以在清單中重新寄送。',
+  INVITE_CODE_INVALID: '請輸入邀請信中的 20 碼邀請碼',
+  INVITE_NOT_FOUND: '邀請無效，可能已使用、已取消或已重新寄送。',
+  INVITE_EXPIRED: '邀請已過期，請店主重新寄送。',
+  INVITE_EMAIL_MISMATCH: '這是寄給其他 Google 帳號的邀請，請改用收到邀請的帳號登入。',
+  OWNER_NOT_REMOVABLE: '無法移除店主。',
+  CURRENT_DEVICE_NOT_REVOCABLE: '要登出本機，請使用選單中的「登出」。',
+};

@@ -1,0 +1,5 @@
+import { StaffScreen } from './StaffScreen';
+
+export const staffRoutes = [
+  { name: 'Staff', component: StaffScreen, access: 'owner', path: 'staff' },
+];
