@@ -101,6 +101,14 @@ paths:
     $ref: './openapi/stock-counts.yaml#/paths/~1stock-count-previews'
   /stock-counts/{id}:
     $ref: './openapi/stock-counts.yaml#/paths/~1stock-counts~1{id}'
+  /stock-transfers:
+    $ref: './openapi/stock-transfers.yaml#/paths/~1stock-transfers'
+  /stock-transfers/{id}:
+    $ref: './openapi/stock-transfers.yaml#/paths/~1stock-transfers~1{id}'
+  /stock-transfers/{id}/receive:
+    $ref: './openapi/stock-transfers.yaml#/paths/~1stock-transfers~1{id}~1receive'
+  /stock-transfers/{id}/cancel:
+    $ref: './openapi/stock-transfers.yaml#/paths/~1stock-transfers~1{id}~1cancel'
   /stock-moves:
     $ref: './openapi/stock.yaml#/paths/~1stock-moves'
   /stores:

@@ -15,6 +15,7 @@ import { createReportsRouter } from './features/reports/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
 import { createStockRouter } from './features/stock/routes.js';
 import { createStockCountsRouter } from './features/stockCounts/routes.js';
+import { createStockTransfersRouter } from './features/stockTransfers/routes.js';
 import { createStoresRouter } from './features/stores/routes.js';
 import { createSuppliersRouter } from './features/suppliers/routes.js';
 import { createUnusedNumbersRouter } from './features/unusedNumbers/routes.js';
@@ -46,6 +47,7 @@ export const routerFactories = [
   createStaffRouter,
   createStockRouter,
   createStockCountsRouter,
+  createStockTransfersRouter,
   createStoresRouter,
   createSuppliersRouter,
   createUnusedNumbersRouter,
