@@ -16,8 +16,9 @@ export function useChainStock(productId) {
   });
 }
 
-export function useCopyCatalog() {
+export function useCopyCatalog(options) {
   return useStoreMutation({
+    ...options,
     refreshCatalog: true,
     mutationFn: (api, targetStoreId) => api.products.copyCatalog(targetStoreId),
   });

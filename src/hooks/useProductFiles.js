@@ -5,7 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import { useStoreMutation } from './useStoreMutation';
 
 /** Takes `{ format, template? }`, downloads that file and opens the share sheet. */
-export function useExportProducts() {
+export function useExportProducts({ onDownloaded } = {}) {
   const { t, i18n } = useTranslation();
   const { clock, files } = useServices();
   return useStoreMutation({
@@ -13,6 +13,7 @@ export function useExportProducts() {
     mutationFn: async (api, { format, template = false }) => {
       const params = { format, template, language: i18n.language };
       const bytes = await api.productFiles.exportProducts(params);
+      onDownloaded?.();
       const baseName = template
         ? t('productFiles.templateFileName')
         : t('productFiles.exportFileName', { day: getTaipeiDay(clock.now()) });
@@ -23,12 +24,13 @@ export function useExportProducts() {
 
 /**
  * The steps of an import. `draft` is `{ id, file, updateStock, preview }` once the server has
- * checked a file, and `uploadFraction` is the progress of the request under way.
+ * checked a file, `error` says why it could not, and `uploadFraction` is the request's progress.
  */
 export function useProductImport() {
   const { language } = useTranslation().i18n;
-  const { random } = useServices();
+  const { files, random } = useServices();
   const [draft, setDraft] = useState(null);
+  const [error, setError] = useState(null);
   const [uploadFraction, setUploadFraction] = useState(0);
 
   function uploadFile(sendFile, file, params) {
@@ -38,12 +40,17 @@ export function useProductImport() {
     );
   }
 
+  function refuseFile(fileError) {
+    setDraft(null);
+    setError(fileError);
+  }
+
   const previewMutation = useStoreMutation({
     invalidates: [],
     mutationFn: (api, { file, updateStock }) =>
       uploadFile(api.productFiles.previewImport, file, { updateStock }),
     onSuccess: (preview, request) => setDraft({ id: random.createId(), ...request, preview }),
-    onError: () => setDraft(null),
+    onError: refuseFile,
   });
 
   const importMutation = useStoreMutation({
@@ -52,5 +59,20 @@ export function useProductImport() {
       uploadFile(api.productFiles.importProducts, file, { id, updateStock }),
   });
 
-  return { draft, uploadFraction, previewMutation, importMutation };
+  async function chooseFile() {
+    const file = await files.pickTable().catch(refuseFile);
+    if (!file) return;
+    importMutation.reset();
+    previewMutation.mutate({ file, updateStock: false });
+  }
+
+  return {
+    draft,
+    error,
+    isPreviewing: previewMutation.isPending,
+    uploadFraction,
+    importMutation,
+    chooseFile,
+    setUpdateStock: (updateStock) => previewMutation.mutate({ file: draft.file, updateStock }),
+  };
 }

@@ -1,8 +1,9 @@
 import { useStoreMutation } from './useStoreMutation';
 
 /** Takes `{ id, isNew, fields, photo? }`. A newly picked `photo` is uploaded first. */
-export function useSaveProduct() {
+export function useSaveProduct(options) {
   return useStoreMutation({
+    ...options,
     refreshCatalog: true,
     mutationFn: async ({ products }, { id, isNew, fields, photo }) => {
       if (photo) await products.uploadPhoto(photo);
@@ -11,8 +12,9 @@ export function useSaveProduct() {
   });
 }
 
-export function useDeleteProduct() {
+export function useDeleteProduct(options) {
   return useStoreMutation({
+    ...options,
     refreshCatalog: true,
     mutationFn: (api, productId) => api.products.deleteProduct(productId),
   });

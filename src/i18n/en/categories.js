@@ -16,6 +16,7 @@ export default {
   deleteEmptyMessage: 'It has no products.',
   deleteMoveMessage_one: 'Choose where its product goes.',
   deleteMoveMessage_other: 'Choose where its {{count, number}} products go.',
+  notEmptyTitle: '{{name}} still has products',
   deleteLastMessage:
     'Its products need a category. Add another one to move them to, or delete them first.',
 };

@@ -15,5 +15,6 @@ export default {
   emptyMessage: '有了分類，結帳時找商品更快。',
   deleteEmptyMessage: '這個分類沒有商品。',
   deleteMoveMessage_other: '請選擇要把 {{count, number}} 項商品移到哪個分類。',
+  notEmptyTitle: '「{{name}}」還有商品',
   deleteLastMessage: '商品必須有分類。請先新增另一個分類，或先刪除其中的商品。',
 };

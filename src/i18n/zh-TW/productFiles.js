@@ -38,7 +38,6 @@ export default {
   rowNumber: '第 {{rowNumber}} 列',
   noName: '未填品名',
   blank: '空白',
-  change: '{{field}}：{{from}} → {{to}}',
   cell: '{{field}}：{{text}}',
   unchanged_other: '有 {{count, number}} 項商品沒有變動。',
   newCategories: '將新增分類：{{names}}',
@@ -47,6 +46,8 @@ export default {
   updateStock: '以檔案的庫存為準',
   updateStockHint_other:
     '有 {{count, number}} 項現有商品的庫存與檔案不同。若檔案製作後還有銷售，請保持關閉。',
+  noChanges: '這個檔案沒有任何變動',
+  removePassword: '這個檔案有密碼保護。請另存一份沒有密碼的檔案後再試一次。',
   nothingToImport: '沒有需要匯入的資料',
   importCount_other: '匯入 {{count, number}} 項商品',
   confirmTitle_other: '要匯入 {{count, number}} 項商品嗎？',

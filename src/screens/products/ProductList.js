@@ -1,0 +1,97 @@
+import { getStockLevel, isOutOfStock } from '@palmtill/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { List } from '../../components/List';
+import { useActiveStore, useIsOwner } from '../../hooks/useActiveStore';
+import { useCatalogActions } from '../../hooks/useCatalog';
+import { StockAdjustDialog } from '../stock/StockAdjustDialog';
+import { DeleteProductDialog } from './DeleteProductDialog';
+import { NoMatchingProducts } from './NoMatchingProducts';
+import { ProductDetailsSheet } from './ProductDetailsSheet';
+import { ProductRow } from './ProductRow';
+import { usePagedList } from './usePagedList';
+
+/** `products` with stock filters, and what a member can do with each. */
+export function ProductList({ products, searchText }) {
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const { refreshCatalog } = useCatalogActions();
+  const [filter, setFilter] = useState('all');
+  const [dialog, setDialog] = useState(null);
+  const productsByFilter = useProductsByFilter(products);
+  const listProps = usePagedList(productsByFilter[filter], `${filter} ${searchText}`);
+  const closeDialog = () => setDialog(null);
+
+  function renderProduct({ item: product }) {
+    const openDialog = (type) => setDialog({ type, product });
+    if (!isOwner) return <ProductRow product={product} onPress={() => openDialog('details')} />;
+    return (
+      <ProductRow
+        product={product}
+        onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
+        onAdjustStock={() => openDialog('adjust')}
+        onDelete={() => openDialog('delete')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <List
+        {...listProps}
+        keyExtractor={(product) => product.id}
+        renderItem={renderProduct}
+        header={
+          <StockFilters productsByFilter={productsByFilter} value={filter} onChange={setFilter} />
+        }
+        empty={<NoMatchingProducts />}
+        onRefresh={refreshCatalog}
+      />
+      <StockAdjustDialog
+        product={dialog?.type === 'adjust' ? dialog.product : null}
+        onClose={closeDialog}
+      />
+      {dialog?.type === 'delete' && (
+        <DeleteProductDialog
+          product={dialog.product}
+          onDeleted={closeDialog}
+          onCancel={closeDialog}
+        />
+      )}
+      {dialog?.type === 'details' && (
+        <ProductDetailsSheet product={dialog.product} onClose={closeDialog} />
+      )}
+    </>
+  );
+}
+
+function useProductsByFilter(products) {
+  const { lowStockThreshold } = useActiveStore();
+  return useMemo(
+    () => ({
+      all: products,
+      low: products.filter((product) => getStockLevel(product, lowStockThreshold) === 'low'),
+      out: products.filter(isOutOfStock),
+    }),
+    [products, lowStockThreshold],
+  );
+}
+
+function StockFilters({ productsByFilter, value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      {Object.entries(productsByFilter).map(([filter, products]) => (
+        <Chip
+          key={filter}
+          label={t(`products.filters.${filter}`, { productCount: products.length })}
+          selected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
