@@ -91,6 +91,7 @@ export function useStockDraft(kind) {
     ...draft,
     ...savedDraft,
     ...useLinesWithProducts(draft.lines),
+    kind,
     setFields: (fields) => updateDraft(() => fields),
     addLines: (newLines) => updateLines((lines) => appendMissingLines(lines, newLines)),
     enterLines,

@@ -1,16 +1,8 @@
-import { useActiveStoreId } from './useActiveStore';
-import { useSession } from './useSession';
-import { useStockDraft } from './useStockDraft';
+import { upsertLines } from '../state/stockDraftLines';
+import { useSavedDraft, useStockDraft } from './useStockDraft';
 import { useStoreMutation } from './useStoreMutation';
 import { useStorePagedQuery } from './useStorePagedQuery';
 import { useStoreQuery } from './useStoreQuery';
-
-/** Returns the user's other own stores, to which goods can be sent. */
-export function useTransferDestinations() {
-  const activeStoreId = useActiveStoreId();
-  const { stores } = useSession();
-  return stores.filter((store) => store.role === 'owner' && store.id !== activeStoreId);
-}
 
 export function useStockTransfers() {
   return useStorePagedQuery({
@@ -42,16 +34,25 @@ export function useSendTransfer(destinationStoreId) {
   });
 }
 
-/** Receives a transfer whose `lines` each have a `receivedQty`. */
-export function useReceiveTransfer(transferId, lines) {
-  return useStoreMutation({
-    mutationFn: (api) =>
-      api.stockTransfers.receiveTransfer(
-        transferId,
-        lines.map(({ productId, receivedQty }) => ({ productId, receivedQty })),
-      ),
+/** Keeps the quantities that arrived as a draft. Each starts as the `qty` of its sent line. */
+export function useTransferReceipt(transferId, sentLines) {
+  const { draft, updateDraft, discardDraft } = useSavedDraft(`receipt-${transferId}`);
+  const lines = sentLines.map((line) => ({
+    ...line,
+    receivedQty: draft.lines.find(({ productId }) => productId === line.productId)?.qty ?? line.qty,
+  }));
+  const receivedLines = lines.map(({ productId, receivedQty }) => ({ productId, receivedQty }));
+  const receiveTransfer = useStoreMutation({
+    mutationFn: (api) => api.stockTransfers.receiveTransfer(transferId, receivedLines),
     refreshCatalog: true,
+    onSuccess: discardDraft,
   });
+
+  function setReceivedQty(productId, qty) {
+    updateDraft((current) => ({ lines: upsertLines(current.lines, [{ productId, qty }]) }));
+  }
+
+  return { lines, setReceivedQty, receiveTransfer };
 }
 
 export function useCancelTransfer(transferId) {

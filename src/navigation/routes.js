@@ -1,9 +1,13 @@
 import { authRoutes } from '../screens/auth/routes';
 import { invoiceRoutes } from '../screens/invoices/routes';
 import { printerRoutes } from '../screens/printer/routes';
+import { purchasesRoutes } from '../screens/purchases/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { staffRoutes } from '../screens/staff/routes';
+import { stockRoutes } from '../screens/stock/routes';
+import { stockCountsRoutes } from '../screens/stockCounts/routes';
+import { stockTransfersRoutes } from '../screens/stockTransfers/routes';
 import { storeRoutes } from '../screens/stores/routes';
 
 /** Every screen, as `{ name, component, access, path? }`. `path` is its deep link. */
@@ -11,8 +15,12 @@ export const routes = [
   ...authRoutes,
   ...invoiceRoutes,
   ...printerRoutes,
+  ...purchasesRoutes,
   ...reportRoutes,
   ...settingsRoutes,
   ...staffRoutes,
+  ...stockRoutes,
+  ...stockCountsRoutes,
+  ...stockTransfersRoutes,
   ...storeRoutes,
 ];

@@ -10,11 +10,16 @@ import menu from './menu';
 import printer from './printer';
 import productFiles from './productFiles';
 import products from './products';
+import purchases from './purchases';
 import reports from './reports';
 import scanner from './scanner';
 import settings from './settings';
 import staff from './staff';
+import stock from './stock';
+import stockCounts from './stockCounts';
+import stockTransfers from './stockTransfers';
 import stores from './stores';
+import suppliers from './suppliers';
 import voids from './voids';
 
 export default {
@@ -30,10 +35,15 @@ export default {
   printer,
   productFiles,
   products,
+  purchases,
   reports,
   scanner,
   settings,
   staff,
+  stock,
+  stockCounts,
+  stockTransfers,
   stores,
+  suppliers,
   voids,
 };

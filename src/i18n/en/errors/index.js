@@ -7,6 +7,7 @@ import invoices from './invoices';
 import numbers from './numbers';
 import printer from './printer';
 import reports from './reports';
+import stock from './stock';
 import table from './table';
 
 export default {
@@ -19,5 +20,6 @@ export default {
   ...numbers,
   ...printer,
   ...reports,
+  ...stock,
   ...table,
 };

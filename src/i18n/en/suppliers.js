@@ -1,0 +1,16 @@
+export default {
+  title: 'Suppliers',
+  add: 'Add supplier',
+  edit: 'Edit supplier',
+  choose: 'Choose a supplier',
+  none: 'No supplier',
+  name: 'Name',
+  contactName: 'Contact person (optional)',
+  phone: 'Phone (optional)',
+  note: 'Note (optional)',
+  emptyTitle: 'No suppliers yet',
+  emptyMessage: 'Add the businesses you buy from, then choose one for each purchase.',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'Past purchases keep this name.',
+  deleted: 'Supplier deleted',
+};

@@ -1,0 +1,16 @@
+export default {
+  title: '供應商',
+  add: '新增供應商',
+  edit: '編輯供應商',
+  choose: '選擇供應商',
+  none: '未指定供應商',
+  name: '名稱',
+  contactName: '聯絡人（選填）',
+  phone: '電話（選填）',
+  note: '備註（選填）',
+  emptyTitle: '還沒有供應商',
+  emptyMessage: '新增往來的廠商，進貨時就能直接選擇。',
+  deleteTitle: '要刪除「{{name}}」嗎？',
+  deleteMessage: '過去的進貨單仍會保留這個名稱。',
+  deleted: '供應商已刪除',
+};

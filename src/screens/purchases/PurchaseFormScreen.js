@@ -1,0 +1,77 @@
+import { sumStockLines } from '@palmtill/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { HeroAmount } from '../../components/HeroAmount';
+import { ListCard } from '../../components/ListCard';
+import { usePostPurchase } from '../../hooks/usePurchases';
+import { useStockDraft } from '../../hooks/useStockDraft';
+import { formatMoney } from '../../utils/formatNumber';
+import { DraftLineSheet } from '../stock/DraftLine';
+import { AddProductButtons, DraftLineList } from '../stock/DraftLineList';
+import { DraftScreen } from '../stock/DraftScreen';
+import { NoteRow } from '../stock/NoteRow';
+import { PostingDialog } from '../stock/PostingDialog';
+import { SupplierRow } from './SupplierRow';
+
+export function PurchaseFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const draft = useStockDraft('purchase');
+  const postPurchase = usePostPurchase();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [uncostedProduct, setUncostedProduct] = useState(null);
+  const { qty, cost } = sumStockLines(draft.lines);
+
+  function reviewPurchase() {
+    const uncostedLine = draft.lines.find((line) => line.unitCost === null);
+    if (uncostedLine) setUncostedProduct(uncostedLine.product);
+    else setIsConfirming(true);
+  }
+
+  const footer = (
+    <>
+      <AddProductButtons kind="purchase" />
+      {qty > 0 && (
+        <Button
+          title={t('purchases.receiveItems', { count: qty })}
+          detail={formatMoney(cost)}
+          onPress={reviewPurchase}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <DraftScreen draft={draft} title={t('purchases.new')} footer={footer}>
+      <DraftLineList
+        draft={draft}
+        header={
+          <ListCard>
+            <SupplierRow
+              supplierId={draft.supplierId ?? null}
+              onChange={(supplierId) => draft.setFields({ supplierId })}
+            />
+            <NoteRow draft={draft} />
+          </ListCard>
+        }
+      />
+      <DraftLineSheet
+        draft={draft}
+        product={uncostedProduct}
+        onClose={() => setUncostedProduct(null)}
+      />
+      <PostingDialog
+        visible={isConfirming}
+        icon="download-outline"
+        title={t('purchases.confirmTitle', { count: qty })}
+        message={t('purchases.confirmMessage')}
+        mutation={postPurchase}
+        successText={t('purchases.posted')}
+        onPosted={(purchase) => navigation.replace('PurchaseDetail', { purchaseId: purchase.id })}
+        onClose={() => setIsConfirming(false)}
+      >
+        <HeroAmount amount={cost} align="center" />
+      </PostingDialog>
+    </DraftScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useDeleteSupplier, useSuppliers } from '../../hooks/useSuppliers';
+import { PostingDialog } from '../stock/PostingDialog';
+import { SupplierSheet } from './SupplierSheet';
+
+export function SuppliersScreen() {
+  const { t } = useTranslation();
+  const suppliersQuery = useSuppliers();
+  const deleteSupplier = useDeleteSupplier();
+  const [task, setTask] = useState(null);
+  const endTask = () => setTask(null);
+
+  function renderSupplier({ item: supplier }) {
+    return (
+      <ListRow
+        chevron
+        title={supplier.name}
+        subtitle={[supplier.contactName, supplier.phone].filter(Boolean).join(' · ')}
+        onPress={() => setTask({ type: 'edit', supplier })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('suppliers.title')}
+      scroll={false}
+      footer={
+        <Button icon="add" title={t('suppliers.add')} onPress={() => setTask({ type: 'edit' })} />
+      }
+    >
+      <QueryState query={suppliersQuery}>
+        {(suppliers) => (
+          <List
+            data={suppliers}
+            keyExtractor={(supplier) => supplier.id}
+            renderItem={renderSupplier}
+            onRefresh={suppliersQuery.refetch}
+            empty={
+              <EmptyState
+                icon="business-outline"
+                title={t('suppliers.emptyTitle')}
+                message={t('suppliers.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryState>
+      {task?.type === 'edit' && (
+        <SupplierSheet
+          supplier={task.supplier}
+          onSaved={endTask}
+          onDelete={() => setTask({ ...task, type: 'delete' })}
+          onClose={endTask}
+        />
+      )}
+      {task?.type === 'delete' && (
+        <PostingDialog
+          visible
+          destructive
+          icon="trash-outline"
+          title={t('suppliers.deleteTitle', { name: task.supplier.name })}
+          message={t('suppliers.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          mutation={deleteSupplier}
+          variables={task.supplier.id}
+          successText={t('suppliers.deleted')}
+          onClose={endTask}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { Dialog } from '../../components/Dialog';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../hooks/useToast';
+
+/** Confirms a write, runs `mutation` with `variables`, and stays open with the cause if it fails. */
+export function PostingDialog({
+  mutation,
+  variables,
+  successText,
+  onPosted,
+  onClose,
+  ...dialogProps
+}) {
+  const { haptics } = useServices();
+  const toast = useToast();
+
+  function closeDialog() {
+    mutation.reset();
+    onClose();
+  }
+
+  function handleSuccess(result) {
+    haptics.playSuccess();
+    toast.showSuccess(successText);
+    closeDialog();
+    onPosted?.(result);
+  }
+
+  return (
+    <Dialog
+      loading={mutation.isPending}
+      error={mutation.error}
+      onConfirm={() =>
+        mutation.mutate(variables, { onSuccess: handleSuccess, onError: haptics.playError })
+      }
+      onCancel={closeDialog}
+      {...dialogProps}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { parseWholeNumber } from '@palmtill/domain';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { FormTextField } from '../../components/FormTextField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { formatNumber } from '../../utils/formatNumber';
+
+const COMMON_REASONS = ['damaged', 'expired', 'lost', 'ownUse', 'found', 'correction'];
+const SIGN_PATTERN = /^\s*[-−－+＋]?/;
+const MINUS_PATTERN = /^\s*[-−－]/;
+
+/** The number pad has no minus key, so the segments set the sign of the typed text. */
+export function StockChangeField({ control, stock }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'delta' }).field;
+  const delta = parseWholeNumber(value);
+
+  return (
+    <>
+      <SegmentedControl
+        options={[
+          { value: '+', label: t('stock.increase') },
+          { value: '-', label: t('stock.decrease') },
+        ]}
+        value={MINUS_PATTERN.test(value) ? '-' : '+'}
+        onChange={(sign) => onChange(value.replace(SIGN_PATTERN, sign))}
+      />
+      <FormTextField
+        control={control}
+        name="delta"
+        label={t('stock.change')}
+        hint={t('stock.newStock', { stock: formatNumber(stock + (delta ?? 0)) })}
+        placeholder="0"
+        keyboardType="number-pad"
+      />
+    </>
+  );
+}
+
+export function AdjustReasonField({ control }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'note' }).field;
+  const labels = COMMON_REASONS.map((reason) => t(`stock.adjustReasons.${reason}`));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('stock.reason')}
+        placeholder={t('stock.reasonPlaceholder')}
+      />
+      <ChipRow mode="fill">
+        {labels.map((label) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={value === label}
+            onPress={() => onChange(label)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}

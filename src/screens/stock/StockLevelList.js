@@ -1,0 +1,94 @@
+import { isOutOfStock, needsRestock } from '@palmtill/domain';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { useActiveStore } from '../../hooks/useActiveStore';
+import { useProducts } from '../../hooks/useCatalog';
+import { formatNumber } from '../../utils/formatNumber';
+import { NoMatchingProducts } from '../products/NoMatchingProducts';
+import { ProductAvatar } from '../products/ProductAvatar';
+import { StockBadge } from '../products/StockBadge';
+import { usePagedList } from '../products/usePagedList';
+import { describeCost } from './describeCost';
+import { FilterChips } from './FilterChips';
+
+/** The tracked products under `children`. It opens on those that need restocking, if any. */
+export function StockLevelList({ onRefresh, onPressProduct, children }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState(null);
+  const productsByFilter = useProductsByFilter(searchText);
+  const hasLowStock = searchText === '' && productsByFilter.restock.length > 0;
+  const filter = selectedFilter ?? (hasLowStock ? 'restock' : 'all');
+  const { data, onEndReached } = usePagedList(productsByFilter[filter], `${filter} ${searchText}`);
+
+  return (
+    <List
+      data={data}
+      onEndReached={onEndReached}
+      keyExtractor={(product) => product.id}
+      renderItem={({ item }) => (
+        <StockLevelRow product={item} onPress={() => onPressProduct(item)} />
+      )}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {children}
+          <SearchField
+            placeholder={t('products.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterChips
+            productsByFilter={productsByFilter}
+            getLabel={(value) => t(`stock.filters.${value}`)}
+            value={filter}
+            onChange={setSelectedFilter}
+          />
+        </>
+      }
+      empty={
+        searchText ? (
+          <NoMatchingProducts />
+        ) : (
+          <EmptyState icon="cube-outline" title={t(`stock.emptyFilters.${filter}`)} />
+        )
+      }
+    />
+  );
+}
+
+function useProductsByFilter(searchText) {
+  const { lowStockThreshold } = useActiveStore();
+  const products = useProducts({ searchText });
+  return useMemo(() => {
+    const all = products.filter((product) => product.trackStock);
+    const restock = all
+      .filter((product) => needsRestock(product, lowStockThreshold))
+      .sort((left, right) => left.stock - right.stock);
+    return { restock, out: restock.filter(isOutOfStock), all };
+  }, [products, lowStockThreshold]);
+}
+
+function StockLevelRow({ product, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={describeCost(t, product)}
+      leading={<ProductAvatar product={product} />}
+      trailing={
+        <>
+          <StockBadge product={product} />
+          <Text variant="figure">{formatNumber(product.stock)}</Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { sumStockLines } from '@palmtill/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Column } from '../../components/Column';
+import { List } from '../../components/List';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useActiveStoreId } from '../../hooks/useActiveStore';
+import { useFormat } from '../../hooks/useFormat';
+import { useCancelTransfer, useStockTransfer } from '../../hooks/useStockTransfers';
+import { describeCost } from '../stock/describeCost';
+import { DocumentCard, formatDocumentTitle } from '../stock/DocumentParts';
+import { PostingDialog } from '../stock/PostingDialog';
+import { TransferLineRow } from './TransferLineRow';
+import { TransferStatusBadge } from './TransferStatusBadge';
+
+export function StockTransferDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { transferId } = route.params;
+  const storeId = useActiveStoreId();
+  const transferQuery = useStockTransfer(transferId);
+  const cancelTransfer = useCancelTransfer(transferId);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { number, status, sourceStoreName, destinationStoreId } = transferQuery.data ?? {};
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="destructiveTint"
+        title={t('stockTransfers.cancel')}
+        onPress={() => setIsCancelling(true)}
+      />
+      <Button
+        variant={destinationStoreId === storeId ? 'primary' : 'secondary'}
+        title={t('stockTransfers.receive')}
+        onPress={() => navigation.navigate('StockTransferReceive', { transferId })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={formatDocumentTitle(t('stockTransfers.document'), number)}
+      scroll={false}
+      footer={status === 'inTransit' && footer}
+    >
+      <QueryState query={transferQuery}>
+        {(transfer) => (
+          <List
+            data={transfer.lines}
+            keyExtractor={(line) => line.productId}
+            renderItem={({ item }) => <TransferLineRow line={item} />}
+            header={<TransferCard transfer={transfer} />}
+            onRefresh={transferQuery.refetch}
+          />
+        )}
+      </QueryState>
+      <PostingDialog
+        visible={isCancelling}
+        destructive
+        icon="arrow-undo-outline"
+        title={t('stockTransfers.cancelTitle', { number })}
+        message={t('stockTransfers.cancelMessage', { store: sourceStoreName })}
+        confirmLabel={t('stockTransfers.cancel')}
+        cancelLabel={t('stockTransfers.keep')}
+        mutation={cancelTransfer}
+        successText={t('stockTransfers.cancelled')}
+        onClose={() => setIsCancelling(false)}
+      />
+    </Screen>
+  );
+}
+
+function TransferCard({ transfer }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const { qty, cost } = sumStockLines(transfer.lines);
+
+  return (
+    <DocumentCard document={transfer} badge={<TransferStatusBadge status={transfer.status} />}>
+      <Column gap="xs">
+        <Text variant="heading">
+          {transfer.sourceStoreName} → {transfer.destinationStoreName}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {t('stock.itemCount', { count: qty })} · {describeCost(t, { cost })}
+        </Text>
+        {transfer.closedAt !== null && (
+          <Text variant="small" color="textSecondary">
+            {t(`stockTransfers.statuses.${transfer.status}`)} {formatDateTime(transfer.closedAt)}
+          </Text>
+        )}
+      </Column>
+    </DocumentCard>
+  );
+}

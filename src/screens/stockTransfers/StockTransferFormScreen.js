@@ -1,0 +1,117 @@
+import { sumStockLines } from '@palmtill/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { useActiveStore } from '../../hooks/useActiveStore';
+import { useOtherOwnedStores } from '../../hooks/useChainCatalog';
+import { useStockDraft } from '../../hooks/useStockDraft';
+import { useSendTransfer } from '../../hooks/useStockTransfers';
+import { AddProductButtons, DraftLineList } from '../stock/DraftLineList';
+import { DraftScreen } from '../stock/DraftScreen';
+import { NoteRow } from '../stock/NoteRow';
+import { PostingDialog } from '../stock/PostingDialog';
+
+export function StockTransferFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const store = useActiveStore();
+  const draft = useStockDraft('transfer');
+  const stores = useOtherOwnedStores();
+  const destination =
+    stores.length === 1 ? stores[0] : stores.find(({ id }) => id === draft.destinationStoreId);
+  const sendTransfer = useSendTransfer(destination?.id);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { qty } = sumStockLines(draft.lines);
+  const overdrawnCount = draft.lines.filter((line) => line.qty > line.product.stock).length;
+
+  const header = (
+    <ListCard>
+      <ListRow
+        chevron
+        icon="storefront-outline"
+        title={
+          destination
+            ? t('stockTransfers.to', { store: destination.name })
+            : t('stockTransfers.chooseDestination')
+        }
+        onPress={() => setIsChoosing(true)}
+      />
+      <NoteRow draft={draft} />
+    </ListCard>
+  );
+  const footer = (
+    <>
+      <AddProductButtons kind="transfer" />
+      {qty > 0 && (
+        <Button
+          title={t('stockTransfers.sendItems', { count: qty })}
+          onPress={() => (destination ? setIsConfirming(true) : setIsChoosing(true))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <DraftScreen
+      draft={draft}
+      title={t('stockTransfers.new')}
+      subtitle={t('stockTransfers.from', { store: store.name })}
+      footer={footer}
+    >
+      <DraftLineList draft={draft} header={header} />
+      <DestinationSheet
+        visible={isChoosing}
+        stores={stores}
+        selectedStore={destination}
+        onChoose={(destinationStoreId) => draft.setFields({ destinationStoreId })}
+        onClose={() => setIsChoosing(false)}
+      />
+      <PostingDialog
+        visible={isConfirming}
+        icon="swap-horizontal-outline"
+        title={t('stockTransfers.sendTitle', { count: qty, store: destination?.name })}
+        message={t('stockTransfers.sendMessage')}
+        mutation={sendTransfer}
+        successText={t('stockTransfers.sent')}
+        onPosted={({ id }) => navigation.replace('StockTransferDetail', { transferId: id })}
+        onClose={() => setIsConfirming(false)}
+      >
+        {overdrawnCount > 0 && !sendTransfer.isPending && (
+          <Banner
+            tone="warning"
+            message={t('stockTransfers.exceedsStock', { count: overdrawnCount })}
+          />
+        )}
+      </PostingDialog>
+    </DraftScreen>
+  );
+}
+
+function DestinationSheet({ visible, stores, selectedStore, onChoose, onClose }) {
+  const { t } = useTranslation();
+
+  function chooseStore(store) {
+    onChoose(store.id);
+    onClose();
+  }
+
+  return (
+    <BottomSheet visible={visible} title={t('stockTransfers.chooseDestination')} onClose={onClose}>
+      <ListCard>
+        {stores.map((store) => (
+          <ChoiceRow
+            key={store.id}
+            title={store.name}
+            selected={store === selectedStore}
+            onPress={() => chooseStore(store)}
+          />
+        ))}
+      </ListCard>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
+import { formatNumber } from '../../utils/formatNumber';
+import { DocumentLineRow } from '../stock/DocumentParts';
+
+/** Shows the quantity sent or, once `line.receivedQty` is set, the quantity that arrived. */
+export function TransferLineRow({ line, onPress }) {
+  const { t } = useTranslation();
+  const qty = line.receivedQty ?? line.qty;
+  const missingQty = line.qty - qty;
+
+  return (
+    <DocumentLineRow
+      line={line}
+      subtitle={
+        line.receivedQty !== null && t('stockTransfers.sentQty', { qty: formatNumber(line.qty) })
+      }
+      trailing={
+        <>
+          {missingQty > 0 && (
+            <Badge
+              tone="error"
+              label={t('stockTransfers.missingQty', { qty: formatNumber(missingQty) })}
+            />
+          )}
+          <Text variant="figure">{formatNumber(qty)}</Text>
+        </>
+      }
+      chevron={Boolean(onPress)}
+      onPress={onPress}
+    />
+  );
+}
