@@ -7,6 +7,7 @@ export const NUMBER_BLOCK_SIZE = 50;
 const PREFIX_LENGTH = 2;
 const SERIAL_LENGTH = 8;
 const MAX_SERIAL = 99_999_999;
+const MAX_RANGE_SIZE = 1_000_000;
 
 /** Parses a number range from typed text or from a request body. */
 export const numberRangeSchema = z
@@ -19,7 +20,11 @@ export const numberRangeSchema = z
     start: createWholeNumberSchema({ max: MAX_SERIAL }),
     end: createWholeNumberSchema({ max: MAX_SERIAL }),
   })
-  .refine(({ start, end }) => start <= end, { path: ['end'], error: 'RANGE_END_BEFORE_START' });
+  .refine(({ start, end }) => start <= end, { path: ['end'], error: 'RANGE_END_BEFORE_START' })
+  .refine(({ start, end }) => end - start < MAX_RANGE_SIZE, {
+    path: ['end'],
+    error: 'RANGE_TOO_LARGE',
+  });
 
 /** Formats `('AB', 1)` as `'AB00000001'`. */
 export function formatInvoiceNumber(prefix, serial) {

@@ -14,6 +14,7 @@ import { createQueryClient } from './createQueryClient';
 import { createLifecycle } from './lifecycle';
 import * as sessionActions from './sessionActions';
 import { createSessionStore } from './sessionStore';
+import { createStockDraftStore } from './stockDraftStore';
 
 /**
  * Builds the app's state and background work from the device adapters in `services`. It imports
@@ -26,6 +27,7 @@ export function createRuntime(services) {
   const base = { ...services, records, queryClient, getStoreApi, refreshStores };
 
   const cartStore = createCartStore(base);
+  const stockDrafts = createStockDraftStore(base);
   const printer = createPrinter(services);
   const session = createSessionStore({ ...base, eraseUserData });
   const queue = createInvoiceQueue(base);
@@ -62,7 +64,12 @@ export function createRuntime(services) {
   async function eraseUserData() {
     queryClient.clear();
     queue.clearSyncedInvoices();
-    await Promise.all([cartStore.getState().eraseCarts(), records.eraseStoreData([])]);
+    stockDrafts.clearDrafts();
+    await Promise.all([
+      cartStore.getState().eraseCarts(),
+      records.eraseStoreData([]),
+      services.photos.clearCache(),
+    ]);
   }
 
   async function recordPrintCount(invoice, printCount) {
@@ -78,6 +85,7 @@ export function createRuntime(services) {
     api,
     getStoreApi,
     queryClient,
+    stockDrafts,
     sync,
     refreshStores,
     recordPrintCount,

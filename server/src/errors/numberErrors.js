@@ -2,6 +2,7 @@ export const numberErrors = {
   PERIOD_INVALID: { status: 400, message: 'A period is yyyyMM of its odd first month.' },
   RANGE_PREFIX_INVALID: { status: 400, message: 'The prefix must be two letters.' },
   RANGE_END_BEFORE_START: { status: 400, message: 'The end number is below the start number.' },
+  RANGE_TOO_LARGE: { status: 400, message: 'A range holds at most 1,000,000 numbers.' },
   PERIOD_ENDED: { status: 409, message: 'The numbers of an ended period cannot be changed.' },
   RANGE_OVERLAP: { status: 409, message: 'These numbers overlap another range.' },
   RANGE_IN_USE: { status: 409, message: 'Invoices were already issued from this range.' },

@@ -2,6 +2,7 @@ export default {
   PERIOD_INVALID: '請選擇期別',
   RANGE_PREFIX_INVALID: '請輸入 2 個英文字母',
   RANGE_END_BEFORE_START: '迄號不可小於起號',
+  RANGE_TOO_LARGE: '一次最多 1,000,000 個號碼',
   PERIOD_ENDED: '這一期已結束，無法再變更字軌號碼。',
   RANGE_OVERLAP: '部分號碼與「{{storeName}}」的字軌號碼重複。',
   RANGE_IN_USE: '這組字軌號碼已開立過發票，無法變更。',
