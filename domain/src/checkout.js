@@ -27,10 +27,3 @@ export function listCashSuggestions(total) {
 export function calculateChangeDue({ cashReceived, total }) {
   return cashReceived === null ? null : cashReceived - total;
 }
-
-/** Returns the figure before 折, which names the share that is paid: 10% off is 9, 15% off is 85. */
-export function formatPayableRate(percentOff) {
-  const basisPoints = 10_000 - Math.round(percentOff * 100);
-  const hasTwoDigits = basisPoints > 1000 && basisPoints % 100 === 0 && basisPoints % 1000 !== 0;
-  return String(basisPoints / (hasTwoDigits ? 100 : 1000));
-}

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
@@ -13,15 +14,23 @@ import {
 } from '../state/cart';
 import { selectCheckoutRecord } from '../state/cartStore';
 import { evaluateCart } from '../state/evaluateCart';
-import { useActiveStore } from './useActiveStore';
+import { useActiveStore, useActiveStoreId } from './useActiveStore';
 
 function useCheckoutRecord(field) {
-  const { id: storeId } = useActiveStore();
+  const storeId = useActiveStoreId();
   return useStore(useServices().cartStore, (state) => selectCheckoutRecord(state, storeId)[field]);
 }
 
+const skipSubscription = () => () => {};
+
+/** Returns the active store's cart. A covered screen does not render again until it is focused. */
 export function useCart() {
-  return useCheckoutRecord('cart');
+  const { cartStore } = useServices();
+  const storeId = useActiveStoreId();
+  return useSyncExternalStore(
+    useIsFocused() ? cartStore.subscribe : skipSubscription,
+    () => selectCheckoutRecord(cartStore.getState(), storeId).cart,
+  );
 }
 
 export function useSuspendedCarts() {
@@ -34,7 +43,7 @@ export function useSoldProductIds() {
 
 /** Returns the invoice that was just issued, until the next sale starts. */
 export function useLastInvoice() {
-  const { id: storeId } = useActiveStore();
+  const storeId = useActiveStoreId();
   return useStore(useServices().cartStore, (state) => state.lastInvoices[storeId]);
 }
 
@@ -47,7 +56,7 @@ export function useCartEvaluation(cart) {
 /** Returns stable functions that change the active store's cart. Calling them needs no re-render. */
 export function useCartActions() {
   const { cartStore } = useServices();
-  const { id: storeId } = useActiveStore();
+  const storeId = useActiveStoreId();
 
   return useMemo(() => {
     const { updateCart, replaceCart, removeCart, recordSale } = cartStore.getState();
@@ -55,6 +64,7 @@ export function useCartActions() {
     const setFields = (fields) => updateCart(storeId, (cart) => ({ ...cart, ...fields }));
 
     return {
+      getCart,
       setFields,
       recordSale,
       /** Returns the line's new `{ qty }`, or the `{ errorCode }` of a limit. */

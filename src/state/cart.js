@@ -36,6 +36,15 @@ export function findProductLine(cart, productId) {
   return cart.lines.find((line) => line.productId === productId);
 }
 
+/** Returns the quantity in the cart by product ID. */
+export function countProductUnits(cart) {
+  const quantities = {};
+  for (const { productId, qty } of cart.lines) {
+    quantities[productId] = (quantities[productId] ?? 0) + qty;
+  }
+  return quantities;
+}
+
 /** Returns the code of the limit that one more unit of `product` would exceed, or null. */
 export function getAddProductErrorCode(cart, product) {
   const line = findProductLine(cart, product.id);

@@ -1,4 +1,3 @@
-const FORMAT_VERSION = 1;
 const KEY_PATTERN = /^store:([^:]+):checkout$/;
 
 const getKey = (storeId) => `store:${storeId}:checkout`;
@@ -7,17 +6,16 @@ const getKey = (storeId) => `store:${storeId}:checkout`;
  * Persists one checkout record per store. The cart and the held carts share a key, so that holding
  * or resuming a sale is a single write.
  */
-export function createCartStorage(storage) {
+export function createCartStorage(records) {
   const savedRecords = new Map();
   let lastWrite = Promise.resolve();
 
   /** Returns the records by store ID. */
   async function loadRecords() {
-    const keys = (await storage.getAllKeys()).filter((key) => KEY_PATTERN.test(key));
-    for (const key of keys) {
-      const { version, record } = JSON.parse(await storage.getItem(key));
-      if (version === FORMAT_VERSION) {
-        savedRecords.set(KEY_PATTERN.exec(key)[1], record);
+    for (const [key, record] of await records.readByPrefix('store:')) {
+      const storeId = KEY_PATTERN.exec(key)?.[1];
+      if (storeId) {
+        savedRecords.set(storeId, record);
       }
     }
     return Object.fromEntries(savedRecords);
@@ -27,9 +25,7 @@ export function createCartStorage(storage) {
     if (record === savedRecords.get(storeId)) {
       return;
     }
-    await (record
-      ? storage.setItem(getKey(storeId), JSON.stringify({ version: FORMAT_VERSION, record }))
-      : storage.removeItem(getKey(storeId)));
+    await (record ? records.write(getKey(storeId), record) : records.remove(getKey(storeId)));
     savedRecords.set(storeId, record);
   }
 

@@ -21,8 +21,8 @@ function omitCart(record, cartId) {
 }
 
 /** Holds each store's cart, held carts, recently sold products and last issued invoice. */
-export function createCartStore({ storage, random, clock }) {
-  const cartStorage = createCartStorage(storage);
+export function createCartStore({ records, random, clock }) {
+  const cartStorage = createCartStorage(records);
 
   function assignId(cart) {
     return cart.id || isCartEmpty(cart) ? cart : { ...cart, id: random.createId() };

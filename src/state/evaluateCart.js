@@ -83,7 +83,11 @@ function evaluateCash(cart, total) {
 
 /** Evaluates every step. When `isValid`, `sale` is the input of `issueInvoice`. */
 export function evaluateCart(cart, { taxType, unlistedLineName }) {
-  const { lines, errorCodes: lineErrorCodes } = evaluateCartLines(cart, unlistedLineName);
+  const {
+    lines,
+    itemCount,
+    errorCodes: lineErrorCodes,
+  } = evaluateCartLines(cart, unlistedLineName);
   const { discount, totals, errorCode: discountErrorCode } = evaluateDiscount(cart, lines, taxType);
   const { buyer, errorCodes: buyerErrorCodes } = evaluateBuyer(cart);
   const cash = evaluateCash(cart, totals.total);
@@ -95,8 +99,9 @@ export function evaluateCart(cart, { taxType, unlistedLineName }) {
   });
   const { id, paymentMethod } = cart;
   return {
-    sale: { id, lines, discount, ...buyer, paymentMethod, cashReceived: cash.value },
+    sale: { id, lines, discount, taxType, ...buyer, paymentMethod, cashReceived: cash.value },
     totals,
+    itemCount,
     errorCodes,
     isValid: Object.keys(errorCodes).length === 0,
   };

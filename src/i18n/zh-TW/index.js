@@ -1,6 +1,7 @@
 import allowances from './allowances';
 import auth from './auth';
 import categories from './categories';
+import checkout from './checkout';
 import common from './common';
 import errors from './errors';
 import home from './home';
@@ -26,6 +27,7 @@ export default {
   allowances,
   auth,
   categories,
+  checkout,
   common,
   errors,
   home,

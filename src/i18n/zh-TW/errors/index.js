@@ -1,5 +1,6 @@
 import accounts from './accounts';
 import catalog from './catalog';
+import checkout from './checkout';
 import common from './common';
 import connection from './connection';
 import input from './input';
@@ -13,6 +14,7 @@ import table from './table';
 export default {
   ...accounts,
   ...catalog,
+  ...checkout,
   ...common,
   ...connection,
   ...input,
