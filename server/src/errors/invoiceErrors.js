@@ -4,6 +4,7 @@ export const invoiceErrors = {
   INVOICE_TOTALS_MISMATCH: { status: 400, message: 'The totals do not match the lines.' },
   INVOICE_STORE_MISMATCH: { status: 400, message: 'The invoice belongs to another store.' },
   INVOICE_CASHIER_UNKNOWN: { status: 400, message: 'The cashier never joined this store.' },
+  NUMBER_ALREADY_USED: { status: 409, message: 'Another invoice already has this number.' },
   ORDER_ALREADY_INVOICED: { status: 409, message: 'This order already has an invoice.' },
   TOO_MANY_LINES: { status: 400, message: 'The invoice has too many lines.' },
   TOTAL_TOO_SMALL: { status: 400, message: 'The total must be at least NT$1.' },

@@ -4,6 +4,7 @@ export default {
   INVOICE_TOTALS_MISMATCH: 'The total does not match the items.',
   INVOICE_STORE_MISMATCH: 'This invoice belongs to another store.',
   INVOICE_CASHIER_UNKNOWN: "This invoice's cashier is not on the store's staff.",
+  NUMBER_ALREADY_USED: 'Another invoice already has this number.',
   ORDER_ALREADY_INVOICED: 'This order already has an invoice.',
   TOO_MANY_LINES: 'An invoice holds up to 200 different items.',
   TOTAL_TOO_SMALL: 'The total must be at least $1',

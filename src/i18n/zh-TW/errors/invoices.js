@@ -4,6 +4,7 @@ export default {
   INVOICE_TOTALS_MISMATCH: '總計與品項金額不符。',
   INVOICE_STORE_MISMATCH: '這張發票屬於其他門市。',
   INVOICE_CASHIER_UNKNOWN: '這張發票的收銀員不是本店員工。',
+  NUMBER_ALREADY_USED: '這個號碼已被另一張發票使用。',
   ORDER_ALREADY_INVOICED: '這筆訂單已開立發票。',
   TOO_MANY_LINES: '一張發票最多 200 個品項。',
   TOTAL_TOO_SMALL: '總計至少要 $1',
