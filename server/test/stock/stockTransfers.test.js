@@ -1,0 +1,170 @@
+import { describe, expect, test } from 'vitest';
+import { addStore, createOwner } from '../factories/accounts.js';
+import { createTestProduct } from '../factories/catalog.js';
+import {
+  buildTransfer,
+  createOwnerWithTea,
+  MINUTE_MS,
+  readStock,
+  readStockAndCost,
+  receiveTransfer,
+} from '../factories/stock.js';
+import { setUpTestServer } from '../support/testServer.js';
+
+const server = setUpTestServer();
+
+/** Sends 4 of 10 Tea, at cost 20, to a second store that has no products. */
+async function createTransferInTransit() {
+  const { owner, tea } = await createOwnerWithTea(server);
+  const branch = await addStore(server, owner, { name: 'Branch' });
+  const transfer = buildTransfer(tea, branch, 4);
+  await owner.client.post('/stock-transfers').send(transfer).expect(201);
+  return { owner, branch, tea, transfer };
+}
+
+function cancelTransfer(owner, transfer) {
+  return owner.client.post(`/stock-transfers/${transfer.id}/cancel`);
+}
+
+async function listProducts(owner) {
+  return (await owner.client.get('/products')).body.products;
+}
+
+describe('sending', () => {
+  test("sending twice lowers the sender's stock once", async () => {
+    const { owner, tea, transfer } = await createTransferInTransit();
+
+    const response = await owner.client.post('/stock-transfers').send(transfer);
+
+    expect(response.body).toMatchObject({ status: 'inTransit', destinationStoreName: 'Branch' });
+    expect(await readStock(server, tea)).toBe(6);
+  });
+
+  test("another owner's store is refused as the destination", async () => {
+    const { owner, tea } = await createOwnerWithTea(server);
+    const transfer = buildTransfer(tea, await createOwner(server));
+
+    const response = await owner.client.post('/stock-transfers').send(transfer);
+
+    expect(response.body.code).toBe('TRANSFER_DESTINATION_INVALID');
+  });
+
+  test('the sending store is refused as the destination', async () => {
+    const { owner, tea } = await createOwnerWithTea(server);
+
+    const response = await owner.client.post('/stock-transfers').send(buildTransfer(tea, owner));
+
+    expect(response.body.code).toBe('TRANSFER_DESTINATION_INVALID');
+  });
+});
+
+describe('receiving', () => {
+  test('a product that the destination lacks is created with the quantity that arrived', async () => {
+    const { branch, tea, transfer } = await createTransferInTransit();
+
+    await receiveTransfer(branch, transfer, 3);
+
+    expect(await listProducts(branch)).toMatchObject([
+      { name: 'Tea', chainProductId: tea.chainProductId, stock: 3, cost: 20 },
+    ]);
+    expect(await readStock(server, tea)).toBe(6);
+  });
+
+  test("the sender's cost is averaged into the destination's", async () => {
+    const { branch, transfer } = await createTransferInTransit();
+    const branchTea = await createTestProduct(server.dependencies, branch.actor, {
+      stock: 4,
+      cost: 30,
+    });
+
+    await receiveTransfer(branch, transfer, 4);
+
+    expect(await readStockAndCost(server, branchTea)).toEqual({ stock: 8, cost: 25 });
+  });
+
+  test('a product that the sender deleted meanwhile still arrives', async () => {
+    const { owner, branch, tea, transfer } = await createTransferInTransit();
+    await owner.client.delete(`/products/${tea.id}`);
+
+    await receiveTransfer(branch, transfer, 4);
+
+    expect(await listProducts(branch)).toMatchObject([{ name: 'Tea', stock: 4 }]);
+  });
+
+  test('receiving twice at once adds stock once', async () => {
+    const { branch, transfer } = await createTransferInTransit();
+
+    const responses = await Promise.all([
+      receiveTransfer(branch, transfer, 4),
+      receiveTransfer(branch, transfer, 4),
+    ]);
+
+    expect(responses.map((response) => response.body.status)).toEqual(['received', 'received']);
+    expect(await listProducts(branch)).toMatchObject([{ stock: 4 }]);
+  });
+
+  test('receiving again with another quantity is refused', async () => {
+    const { branch, transfer } = await createTransferInTransit();
+    await receiveTransfer(branch, transfer, 4);
+
+    const response = await receiveTransfer(branch, transfer, 3);
+
+    expect(response.body.code).toBe('TRANSFER_ALREADY_RECEIVED');
+  });
+
+  test('more than was sent is refused', async () => {
+    const { branch, transfer } = await createTransferInTransit();
+
+    const response = await receiveTransfer(branch, transfer, 5);
+
+    expect(response.body.code).toBe('TRANSFER_QTY_EXCEEDS_SENT');
+  });
+
+  test('a cancelled transfer is refused', async () => {
+    const { owner, branch, transfer } = await createTransferInTransit();
+    await cancelTransfer(owner, transfer);
+
+    const response = await receiveTransfer(branch, transfer, 4);
+
+    expect(response.body.code).toBe('TRANSFER_ALREADY_CANCELLED');
+  });
+
+  test("another owner's transfer is not found", async () => {
+    const { transfer } = await createTransferInTransit();
+
+    const response = await receiveTransfer(await createOwner(server), transfer, 4);
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('cancelling', () => {
+  test("cancelling twice restores the sender's stock once", async () => {
+    const { owner, branch, tea, transfer } = await createTransferInTransit();
+
+    await Promise.all([cancelTransfer(owner, transfer), cancelTransfer(branch, transfer)]);
+
+    expect(await readStock(server, tea)).toBe(10);
+  });
+
+  test('a received transfer is refused', async () => {
+    const { owner, branch, transfer } = await createTransferInTransit();
+    await receiveTransfer(branch, transfer, 4);
+
+    const response = await cancelTransfer(owner, transfer);
+
+    expect(response.body.code).toBe('TRANSFER_ALREADY_RECEIVED');
+  });
+});
+
+test('the destination lists a transfer in transit before a newer closed one', async () => {
+  const { owner, branch, tea } = await createTransferInTransit();
+  server.clock.advance(MINUTE_MS);
+  const newerTransfer = buildTransfer(tea, branch);
+  await owner.client.post('/stock-transfers').send(newerTransfer);
+  await cancelTransfer(owner, newerTransfer);
+
+  const response = await branch.client.get('/stock-transfers');
+
+  expect(response.body.items.map((item) => item.status)).toEqual(['inTransit', 'cancelled']);
+});
