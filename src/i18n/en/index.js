@@ -3,6 +3,7 @@ import auth from './auth';
 import categories from './categories';
 import checkout from './checkout';
 import common from './common';
+import einvoice from './einvoice';
 import errors from './errors';
 import home from './home';
 import invoices from './invoices';
@@ -29,6 +30,7 @@ export default {
   categories,
   checkout,
   common,
+  einvoice,
   errors,
   home,
   invoices,

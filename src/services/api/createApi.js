@@ -6,6 +6,7 @@ import { createNumbersApi } from './numbersApi';
 import { createProductFilesApi } from './productFilesApi';
 import { createProductsApi } from './productsApi';
 import { createPurchasesApi } from './purchasesApi';
+import { createRangeImportsApi } from './rangeImportsApi';
 import { createReportsApi } from './reportsApi';
 import { createStaffApi } from './staffApi';
 import { createStockCountsApi } from './stockCountsApi';
@@ -13,6 +14,7 @@ import { createStockMovesApi } from './stockMovesApi';
 import { createStockTransfersApi } from './stockTransfersApi';
 import { createStoresApi } from './storesApi';
 import { createSuppliersApi } from './suppliersApi';
+import { createUploadsApi } from './uploadsApi';
 
 /** Binds every resource's API module to `client`. */
 export function createApi(client) {
@@ -25,6 +27,7 @@ export function createApi(client) {
     productFiles: createProductFilesApi(client),
     products: createProductsApi(client),
     purchases: createPurchasesApi(client),
+    rangeImports: createRangeImportsApi(client),
     reports: createReportsApi(client),
     staff: createStaffApi(client),
     stockCounts: createStockCountsApi(client),
@@ -32,5 +35,6 @@ export function createApi(client) {
     stockTransfers: createStockTransfersApi(client),
     stores: createStoresApi(client),
     suppliers: createSuppliersApi(client),
+    uploads: createUploadsApi(client),
   };
 }

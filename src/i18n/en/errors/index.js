@@ -3,6 +3,7 @@ import catalog from './catalog';
 import checkout from './checkout';
 import common from './common';
 import connection from './connection';
+import einvoice from './einvoice';
 import input from './input';
 import invoices from './invoices';
 import numbers from './numbers';
@@ -17,6 +18,7 @@ export default {
   ...checkout,
   ...common,
   ...connection,
+  ...einvoice,
   ...input,
   ...invoices,
   ...numbers,

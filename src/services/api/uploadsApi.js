@@ -1,0 +1,20 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createUploadsApi(client) {
+  return {
+    /** @returns {Promise<Schemas['UploadSummary']>} */
+    getSummary: () => client.get('/uploads/summary'),
+
+    /** @returns {Promise<Schemas['FailedUploadPage']>} */
+    listFailedUploads: (cursor) => client.get('/uploads/failed', { params: { cursor } }),
+
+    /** @returns {Promise<Schemas['UploadSummary']>} */
+    retryUploads: () => client.post('/uploads/retry'),
+
+    /** @param {Schemas['UploadCorrection']} correction */
+    correctInvoice: (correction) => client.post('/uploads/corrections', correction),
+
+    /** @returns {Promise<Schemas['UnusedNumberReport'][]>} */
+    listUnusedNumberReports: () => client.get('/unused-number-reports'),
+  };
+}
