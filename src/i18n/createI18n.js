@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose plural forms.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 import en from './en';
 import zhTW from './zh-TW';
