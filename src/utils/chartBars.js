@@ -4,7 +4,7 @@ const OPENING_HOUR = 9;
 const CLOSING_HOUR = 21;
 const DAYS_PER_WEEK = 7;
 const MAX_DAILY_BAR_COUNT = 62;
-const AXIS_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const AXIS_STEPS = [10, 12, 16, 20, 24, 30, 40, 50, 60, 80, 100];
 const MIN_AXIS_MAXIMUM = 100;
 
 // A bar is { label, title, salesTotal, invoiceCount }: `label` stands under it, and `title` names
@@ -69,7 +69,7 @@ export function buildSalesBars({ days, hours }, range, format) {
 /** Returns the smallest round number that is at least `value`. */
 export function getAxisMaximum(value) {
   const minimum = Math.max(value, MIN_AXIS_MAXIMUM);
-  const magnitude = 10 ** (String(minimum).length - 1);
+  const magnitude = 10 ** (String(minimum).length - 2);
   return magnitude * AXIS_STEPS.find((step) => step * magnitude >= minimum);
 }
 

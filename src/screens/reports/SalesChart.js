@@ -78,7 +78,7 @@ function Bars({ bars, highlightedIndex, width, maximum }) {
   const radius = Math.min(MAX_BAR_RADIUS, barWidth / 3);
 
   return (
-    <View aria-hidden style={styles.bars}>
+    <View aria-hidden style={styles.bars(spacing / 2)}>
       <BarChart
         data={bars.map((bar, index) => ({
           value: bar.salesTotal,
@@ -90,7 +90,7 @@ function Bars({ bars, highlightedIndex, width, maximum }) {
         height={PLOT_HEIGHT}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        initialSpacing={0}
         barBorderTopLeftRadius={radius}
         barBorderTopRightRadius={radius}
         yAxisExtraHeight={PLOT_TOP_OFFSET}
@@ -114,7 +114,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   axis: { justifyContent: 'space-between', height: PLOT_HEIGHT + 2 * PLOT_TOP_OFFSET },
   plot: { flex: 1, flexDirection: 'row' },
-  bars: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
+  bars: (left) => ({ position: 'absolute', top: 0, right: 0, bottom: 0, left, overflow: 'hidden' }),
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   label: { width: LABEL_WIDTH },
 }));
