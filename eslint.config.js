@@ -49,7 +49,11 @@ module.exports = defineConfig([
   { files: ['src/i18n/*/**'], rules: { 'max-lines': 'off' } },
   { files: ['index.js', '{src,domain,server/src}/**'], rules: { 'no-console': 'error' } },
   {
-    files: ['**/*.config.js', '{bench,dev,e2e,plugins,scripts,server}/**', '**/__tests__/**'],
+    files: [
+      '**/*.config.js',
+      '{bench,dev,e2e,plugins,scripts,server,simulation}/**',
+      '**/__tests__/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['**/__tests__/**', 'dev/testing/**'], languageOptions: { globals: globals.jest } },

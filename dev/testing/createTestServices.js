@@ -24,6 +24,7 @@ export function createTestServices() {
     camera: createManualCamera(),
     clock: createClock(),
     datePicker: { DayPicker: ({ renderButton }) => renderButton(jest.fn()) },
+    deviceInfo: { getName: () => 'Pixel 8' },
     files: createMockAdapter('pickTable', 'shareFile'),
     googleSignIn: createMockAdapter('requestIdToken'),
     haptics: createMockAdapter('playLight', 'playMedium', 'playSuccess', 'playError'),

@@ -41,6 +41,10 @@ export function useSoldProductIds() {
   return useCheckoutRecord('soldProductIds');
 }
 
+export function useOpenShiftId() {
+  return useCheckoutRecord('shiftId');
+}
+
 /** Returns the invoice that was just issued, until the next sale starts. */
 export function useLastInvoice() {
   const storeId = useActiveStoreId();

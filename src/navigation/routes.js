@@ -1,4 +1,5 @@
 import { authRoutes } from '../screens/auth/routes';
+import { checkoutRoutes } from '../screens/checkout/routes';
 import { einvoiceRoutes } from '../screens/einvoice/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { invoiceRoutes } from '../screens/invoices/routes';
@@ -15,6 +16,7 @@ import { storeRoutes } from '../screens/stores/routes';
 /** Every screen, as `{ name, component, access, path? }`. `path` is its deep link. */
 export const routes = [
   ...authRoutes,
+  ...checkoutRoutes,
   ...einvoiceRoutes,
   ...homeRoutes,
   ...invoiceRoutes,

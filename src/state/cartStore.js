@@ -3,9 +3,9 @@ import { EMPTY_CART, isCartEmpty } from './cart';
 import { createCartStorage } from './cartStorage';
 
 const SOLD_PRODUCT_HISTORY_LENGTH = 300;
-const EMPTY_RECORD = { cart: EMPTY_CART, suspendedCarts: [], soldProductIds: [] };
+const EMPTY_RECORD = { cart: EMPTY_CART, suspendedCarts: [], soldProductIds: [], shiftId: null };
 
-/** Returns the store's `{ cart, suspendedCarts, soldProductIds }`. Both lists are newest first. */
+/** Returns the store's record. Its lists are newest first. */
 export function selectCheckoutRecord(state, storeId) {
   return state.records[storeId] ?? EMPTY_RECORD;
 }
@@ -20,7 +20,7 @@ function omitCart(record, cartId) {
     : record;
 }
 
-/** Holds each store's cart, held carts, recently sold products and last issued invoice. */
+/** Holds each store's cart, held carts, recently sold products, open shift and last invoice. */
 export function createCartStore({ records, random, clock }) {
   const cartStorage = createCartStorage(records);
 
@@ -91,6 +91,12 @@ export function createCartStore({ records, random, clock }) {
       discardIssuedCart(storeId, invoiceId) {
         get().removeCart(storeId, invoiceId);
         return saveRecord(storeId);
+      },
+
+      setShiftId(storeId, shiftId) {
+        if (getRecord(storeId).shiftId !== shiftId) {
+          setRecord(storeId, { ...getRecord(storeId), shiftId });
+        }
       },
 
       recordSale(invoice) {

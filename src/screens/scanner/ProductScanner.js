@@ -17,13 +17,13 @@ import { Viewfinder } from './Viewfinder';
  * A screen that scans products continuously. `onProduct(product)` returns the confirmation text, or
  * throws an error with a `code`. `onOtherCode(text)` may accept a non-product code by returning text.
  */
-export function ProductScanner({ onProduct, onOtherCode, overlay, footer, children }) {
+export function ProductScanner({ onProduct, onOtherCode, isPaused, overlay, footer, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { findProductByBarcode, refreshCatalog } = useCatalogActions();
   const [unknownCode, setUnknownCode] = useState(null);
   const newProductBarcode = useRef(null);
-  const scanner = useScanner({ onCode: handleCode, isPaused: unknownCode !== null });
+  const scanner = useScanner({ onCode: handleCode, isPaused: isPaused || unknownCode !== null });
 
   async function handleCode(text) {
     const product = findProductByBarcode(text);

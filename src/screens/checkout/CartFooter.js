@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { isCartEmpty } from '../../state/cart';
+import { evaluateCartLines } from '../../state/evaluateCart';
+import { formatMoney } from '../../utils/formatNumber';
+import { FooterHint } from './FooterHint';
+import { FrequentProductChips } from './FrequentProductChips';
+
+export function CartFooter({ cart, isBlocked }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // On a small phone, the whole footer and the keyboard would cover the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <>
+      {!isKeyboardVisible && (
+        <>
+          <FrequentProductChips />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="barcode-outline"
+              title={t('common.scan')}
+              onPress={() => navigation.navigate('CheckoutScanner')}
+            />
+            <Button
+              variant="secondary"
+              icon="grid-outline"
+              title={t('checkout.pickProducts')}
+              onPress={() => navigation.navigate('CheckoutPicker')}
+            />
+          </ButtonRow>
+        </>
+      )}
+      {isCartEmpty(cart) ? (
+        <Button disabled title={t('common.next')} />
+      ) : (
+        <NextButton cart={cart} isBlocked={isBlocked} />
+      )}
+    </>
+  );
+}
+
+function NextButton({ cart, isBlocked }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { subtotal, itemCount, errorCodes, isValid } = evaluateCartLines(cart);
+  const hasUnlistedError = errorCodes.unlistedQty || errorCodes.unlistedAmount;
+
+  return (
+    <>
+      {!isValid && (
+        <FooterHint color="error">
+          {t(hasUnlistedError ? 'checkout.checkUnlistedSale' : `errors.${errorCodes.lines}`)}
+        </FooterHint>
+      )}
+      <Button
+        title={`${t('common.next')} · ${t('checkout.itemCount', { count: itemCount })}`}
+        detail={formatMoney(subtotal)}
+        disabled={isBlocked || !isValid}
+        onPress={() => navigation.navigate('CheckoutDetails')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '../../components/ListCard';
+import { useCartActions } from '../../hooks/useCart';
+import { useProduct } from '../../hooks/useCatalog';
+import { formatMoney } from '../../utils/formatNumber';
+import { LineRow } from './LineRow';
+import { QuantitySheet } from './QuantitySheet';
+
+export function CartLines({ lines }) {
+  const [editedLine, setEditedLine] = useState(null);
+
+  if (lines.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <ListCard>
+        {lines.map((line) => (
+          <CartLine key={line.id} line={line} onEdit={setEditedLine} />
+        ))}
+      </ListCard>
+      {editedLine && <QuantitySheet line={editedLine} onClose={() => setEditedLine(null)} />}
+    </>
+  );
+}
+
+const CartLine = memo(function CartLine({ line, onEdit }) {
+  const { t } = useTranslation();
+  const { setLineQty } = useCartActions();
+  const product = useProduct(line.productId);
+  const details = [
+    line.qty > 1 && t('checkout.unitPrice', { price: formatMoney(line.unitPrice) }),
+    line.taxExempt && t('invoices.taxExempt'),
+  ];
+
+  return (
+    <LineRow
+      product={product}
+      name={line.name}
+      amount={line.qty * line.unitPrice}
+      detail={details.filter(Boolean).join(' · ')}
+      quantity={line.qty}
+      onQuantityChange={(qty) => setLineQty(line.id, qty)}
+      onPress={() => onEdit(line)}
+    />
+  );
+});

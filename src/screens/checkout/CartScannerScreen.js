@@ -1,0 +1,53 @@
+import { getCarrierType } from '@palmtill/domain';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/Text';
+import { useCart, useCartActions } from '../../hooks/useCart';
+import { ProductScanner } from '../scanner/ProductScanner';
+import { CartBar } from './CartBar';
+import { CartLines } from './CartLines';
+
+export function CartScannerScreen() {
+  const { t } = useTranslation();
+  const { addProduct, setBuyerFieldEnabled, setFields } = useCartActions();
+
+  function addScannedProduct(product) {
+    const { qty, errorCode } = addProduct(product);
+    if (errorCode) {
+      throw Object.assign(new Error(`Product ${product.id} was not added: ${errorCode}`), {
+        code: errorCode,
+      });
+    }
+    return `${product.name} × ${qty}`;
+  }
+
+  // Buyers often hold up their carrier while the goods are still being scanned.
+  function acceptCarrier(text) {
+    if (!getCarrierType(text)) {
+      return null;
+    }
+    setBuyerFieldEnabled('carrier', true);
+    setFields({ carrier: text });
+    return `${t('checkout.buyerFields.carrier.label')} ${text}`;
+  }
+
+  return (
+    <ProductScanner onProduct={addScannedProduct} onOtherCode={acceptCarrier} overlay={<CartBar />}>
+      <ScannedLines />
+    </ProductScanner>
+  );
+}
+
+function ScannedLines() {
+  const { t } = useTranslation();
+  const { lines } = useCart();
+
+  if (lines.length === 0) {
+    return (
+      <Text variant="small" color="textSecondary" align="center">
+        {t('checkout.scannedLinesEmpty')}
+      </Text>
+    );
+  }
+  // Newest first, because only a few lines fit under the camera.
+  return <CartLines lines={[...lines].reverse()} />;
+}

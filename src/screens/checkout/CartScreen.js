@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useServices } from '../../context/ServicesContext';
+import { useCart, useLastInvoice } from '../../hooks/useCart';
+import { useSaleReadiness } from '../../hooks/useNumbers';
+import { useCurrentShift } from '../../hooks/useShifts';
+import { isCartEmpty } from '../../state/cart';
+import { CartFooter } from './CartFooter';
+import { CartLines } from './CartLines';
+import { CheckoutStep } from './CheckoutStep';
+import { ClearCartDialog } from './ClearCartDialog';
+import { LastSaleCard } from './LastSaleCard';
+import { BlockedNotice, LowNumbersBanner } from './NumberNotices';
+import { SuspendCartSheet } from './SuspendCartSheet';
+import { SuspendedCartsBanner } from './SuspendedCartsBanner';
+import { UnlistedSaleCard } from './UnlistedSaleCard';
+
+export function CartScreen() {
+  const { t } = useTranslation();
+  const cart = useCart();
+  const lastInvoice = useLastInvoice();
+  const readiness = useSaleReadiness();
+  const [openOverlay, setOpenOverlay] = useState(null);
+  const [isUnlistedOpen, setIsUnlistedOpen] = useState(cart.unlistedAmount !== '');
+  const isEmpty = isCartEmpty(cart);
+  const isBlocked = !readiness.canSell && !readiness.isChecking;
+  const showsEditor = !(isBlocked && isEmpty);
+  const closeOverlay = () => setOpenOverlay(null);
+  useScreenAwake();
+  // Loads the open shift now, so that Step 3 has it without waiting for the network.
+  useCurrentShift();
+
+  const actions = [
+    {
+      icon: 'pause-circle-outline',
+      label: t('checkout.holdSale'),
+      onPress: () => setOpenOverlay('suspend'),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('checkout.clearCart'),
+      onPress: () => setOpenOverlay('clear'),
+    },
+  ];
+
+  return (
+    <CheckoutStep
+      index={1}
+      title={t('checkout.title')}
+      stepName={t('checkout.cart')}
+      leading="menu"
+      actions={isEmpty ? [] : actions}
+      footer={showsEditor && <CartFooter cart={cart} isBlocked={isBlocked} />}
+    >
+      {lastInvoice && <LastSaleCard invoice={lastInvoice} />}
+      {isBlocked && <BlockedNotice readiness={readiness} fillsScreen={isEmpty} />}
+      {readiness.canSell && readiness.isLow && (
+        <LowNumbersBanner count={readiness.remainingCount} />
+      )}
+      <SuspendedCartsBanner />
+      <CartLines lines={cart.lines} />
+      {showsEditor && isEmpty && !isUnlistedOpen && (
+        <EmptyState
+          icon="cart-outline"
+          title={t(lastInvoice ? 'checkout.readyForNext' : 'checkout.readyToSell')}
+          message={t('checkout.emptyMessage')}
+        />
+      )}
+      {showsEditor && (
+        <UnlistedSaleCard cart={cart} isOpen={isUnlistedOpen} onToggle={setIsUnlistedOpen} />
+      )}
+      <SuspendCartSheet cart={cart} visible={openOverlay === 'suspend'} onClose={closeOverlay} />
+      <ClearCartDialog visible={openOverlay === 'clear'} onClose={closeOverlay} />
+    </CheckoutStep>
+  );
+}
+
+/** This screen stays mounted below the later steps, so the lock covers all of checkout. */
+function useScreenAwake() {
+  const { keepAwake } = useServices();
+
+  useEffect(() => {
+    keepAwake.activate();
+    return () => {
+      keepAwake.deactivate();
+    };
+  }, [keepAwake]);
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { useCartActions } from '../../hooks/useCart';
+import { formatPayableRate } from '../../utils/formatPayableRate';
+import { CartTextField } from './CartTextField';
+
+const FIELD_MIN_WIDTH = 116;
+
+export function DiscountCard({ cart, discount, errorCodes }) {
+  const { t } = useTranslation();
+  const { setFields } = useCartActions();
+  const isPercent = discount.type === 'percent';
+  const hasError = Boolean(errorCodes.discountValue);
+  const title =
+    isPercent && discount.value > 0 && !hasError
+      ? t('checkout.discountRate', { payableRate: formatPayableRate(discount.value) })
+      : t('checkout.discount');
+
+  const typeOptions = [
+    { value: 'amount', label: '$', accessibilityLabel: t('checkout.amountOff') },
+    { value: 'percent', label: '%', accessibilityLabel: t('checkout.percentOff') },
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.types}>
+          <SegmentedControl
+            options={typeOptions}
+            value={discount.type}
+            onChange={(discountType) => setFields({ discountType })}
+          />
+        </View>
+        <CartTextField
+          cart={cart}
+          name="discountValue"
+          errorCodes={errorCodes}
+          aria-label={t('checkout.discount')}
+          prefix={!isPercent && '$'}
+          suffix={isPercent && t('checkout.percentSuffix')}
+          placeholder="0"
+          keyboardType={isPercent ? 'decimal-pad' : 'number-pad'}
+          textAlign="right"
+          style={styles.field(hasError)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { paddingVertical: theme.spacing.md },
+  title: { marginRight: 'auto' },
+  types: { width: 2 * theme.sizes.input },
+  // An error message needs the card's whole width.
+  field: (hasError) => ({ flexGrow: 1, flexBasis: hasError ? '100%' : FIELD_MIN_WIDTH }),
+}));

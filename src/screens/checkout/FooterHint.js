@@ -1,0 +1,9 @@
+import { Text } from '../../components/Text';
+
+export function FooterHint({ color = 'textSecondary', children }) {
+  return (
+    <Text variant="caption" color={color} align="center" aria-live="polite">
+      {children}
+    </Text>
+  );
+}
