@@ -83,6 +83,16 @@ paths:
     $ref: './openapi/reports.yaml#/paths/~1reports'
   /reports/export:
     $ref: './openapi/reports.yaml#/paths/~1reports~1export'
+  /shifts:
+    $ref: './openapi/shifts.yaml#/paths/~1shifts'
+  /shifts/current:
+    $ref: './openapi/shifts.yaml#/paths/~1shifts~1current'
+  /shifts/{id}:
+    $ref: './openapi/shifts.yaml#/paths/~1shifts~1{id}'
+  /shifts/{id}/cash-moves:
+    $ref: './openapi/shifts.yaml#/paths/~1shifts~1{id}~1cash-moves'
+  /shifts/{id}/close:
+    $ref: './openapi/shifts.yaml#/paths/~1shifts~1{id}~1close'
   /staff:
     $ref: './openapi/staff.yaml#/paths/~1staff'
   /members/{id}:

@@ -22,6 +22,7 @@ export * from './productText.js';
 export * from './proofCodes.js';
 export * from './purchaseSuggestion.js';
 export * from './salesReport.js';
+export * from './shift.js';
 export * from './stockCost.js';
 export * from './stockInput.js';
 export * from './stockLevel.js';

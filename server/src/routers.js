@@ -12,6 +12,7 @@ import { createProductsRouter } from './features/products/routes.js';
 import { createPurchasesRouter } from './features/purchases/routes.js';
 import { createRangeImportsRouter } from './features/rangeImports/routes.js';
 import { createReportsRouter } from './features/reports/routes.js';
+import { createShiftsRouter } from './features/shifts/routes.js';
 import { createStaffRouter } from './features/staff/routes.js';
 import { createStockRouter } from './features/stock/routes.js';
 import { createStockCountsRouter } from './features/stockCounts/routes.js';
@@ -44,6 +45,7 @@ export const routerFactories = [
   createPurchasesRouter,
   createRangeImportsRouter,
   createReportsRouter,
+  createShiftsRouter,
   createStaffRouter,
   createStockRouter,
   createStockCountsRouter,

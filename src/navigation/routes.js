@@ -7,6 +7,7 @@ import { printerRoutes } from '../screens/printer/routes';
 import { purchasesRoutes } from '../screens/purchases/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { shiftRoutes } from '../screens/shifts/routes';
 import { staffRoutes } from '../screens/staff/routes';
 import { stockRoutes } from '../screens/stock/routes';
 import { stockCountsRoutes } from '../screens/stockCounts/routes';
@@ -24,6 +25,7 @@ export const routes = [
   ...purchasesRoutes,
   ...reportRoutes,
   ...settingsRoutes,
+  ...shiftRoutes,
   ...staffRoutes,
   ...stockRoutes,
   ...stockCountsRoutes,

@@ -6,6 +6,7 @@ import { invoiceErrors } from './invoiceErrors.js';
 import { numberErrors } from './numberErrors.js';
 import { rangeImportErrors } from './rangeImportErrors.js';
 import { reportErrors } from './reportErrors.js';
+import { shiftErrors } from './shiftErrors.js';
 import { stockErrors } from './stockErrors.js';
 import { tableErrors } from './tableErrors.js';
 import { uploadErrors } from './uploadErrors.js';
@@ -20,6 +21,7 @@ export const errorCatalog = {
   ...numberErrors,
   ...rangeImportErrors,
   ...reportErrors,
+  ...shiftErrors,
   ...stockErrors,
   ...tableErrors,
   ...uploadErrors,

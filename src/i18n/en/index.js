@@ -16,6 +16,7 @@ import purchases from './purchases';
 import reports from './reports';
 import scanner from './scanner';
 import settings from './settings';
+import shifts from './shifts';
 import staff from './staff';
 import stock from './stock';
 import stockCounts from './stockCounts';
@@ -43,6 +44,7 @@ export default {
   reports,
   scanner,
   settings,
+  shifts,
   staff,
   stock,
   stockCounts,

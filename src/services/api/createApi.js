@@ -8,6 +8,7 @@ import { createProductsApi } from './productsApi';
 import { createPurchasesApi } from './purchasesApi';
 import { createRangeImportsApi } from './rangeImportsApi';
 import { createReportsApi } from './reportsApi';
+import { createShiftsApi } from './shiftsApi';
 import { createStaffApi } from './staffApi';
 import { createStockCountsApi } from './stockCountsApi';
 import { createStockMovesApi } from './stockMovesApi';
@@ -29,6 +30,7 @@ export function createApi(client) {
     purchases: createPurchasesApi(client),
     rangeImports: createRangeImportsApi(client),
     reports: createReportsApi(client),
+    shifts: createShiftsApi(client),
     staff: createStaffApi(client),
     stockCounts: createStockCountsApi(client),
     stockMoves: createStockMovesApi(client),

@@ -9,6 +9,7 @@ import invoices from './invoices';
 import numbers from './numbers';
 import printer from './printer';
 import reports from './reports';
+import shifts from './shifts';
 import stock from './stock';
 import table from './table';
 
@@ -24,6 +25,7 @@ export default {
   ...numbers,
   ...printer,
   ...reports,
+  ...shifts,
   ...stock,
   ...table,
 };

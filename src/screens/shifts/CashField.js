@@ -1,0 +1,5 @@
+import { FormTextField } from '../../components/FormTextField';
+
+export function CashField(fieldProps) {
+  return <FormTextField prefix="$" keyboardType="number-pad" autoFocus {...fieldProps} />;
+}
