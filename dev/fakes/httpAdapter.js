@@ -4,9 +4,10 @@ import { AIRPLANE_MODE_SWITCH } from './network';
 
 const SLOW_API_DELAY_MS = 5000;
 
-function createUnavailableError(request) {
-  const data = { code: 'SERVICE_UNAVAILABLE', message: 'The "Refusing API" dev switch is on.' };
-  const response = { status: 503, headers: {}, data, config: request };
+/** Creates the error that axios throws for a response with this `status` and error `code`. */
+export function createRefusal(request, status, code) {
+  const data = { code, message: `A dev panel switch refused ${request.url}.` };
+  const response = { status, headers: {}, data, config: request };
   return new AxiosError(data.message, AxiosError.ERR_BAD_RESPONSE, request, null, response);
 }
 
@@ -25,7 +26,7 @@ export function createFakeHttpAdapter(devContext) {
       await new Promise((resolve) => setTimeout(resolve, SLOW_API_DELAY_MS));
     }
     if (refusingApi.isOn()) {
-      throw createUnavailableError(request);
+      throw createRefusal(request, 503, 'SERVICE_UNAVAILABLE');
     }
     return sendRequest(request);
   };
