@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 import { runMigrations } from '../src/db/migrate.js';
-import { MIGRATIONS_DIRECTORY } from '../src/db/migrationStatus.js';
+import { listMigrationFileNames, MIGRATIONS_DIRECTORY } from '../src/db/migrationStatus.js';
 import {
   createDatabase,
   dropDatabase,
@@ -15,14 +15,19 @@ import {
 // The database's comment marks it as disposable and records what it was built from.
 const COMMENT_PREFIX = 'Palmtill development database:';
 
-/** Appending a migration extends this text. Editing a migration changes it. */
+const DEMO_LOADER_URL = new URL('demo/loadDemoData.js', import.meta.url);
+
+function hashFile(path) {
+  return createHash('sha256').update(readFileSync(path)).digest('hex').slice(0, 8);
+}
+
+/** A new migration extends this text. Editing a migration or the demo's steps changes it. */
 function buildComment({ hasDemoData }) {
-  const migrationHashes = readdirSync(MIGRATIONS_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.sql'))
-    .sort()
-    .map((fileName) => readFileSync(join(MIGRATIONS_DIRECTORY, fileName)))
-    .map((content) => createHash('sha256').update(content).digest('hex').slice(0, 8));
-  return [COMMENT_PREFIX, hasDemoData ? 'demo' : 'empty', ...migrationHashes].join(' ');
+  const demoHash = hasDemoData ? hashFile(DEMO_LOADER_URL) : 'empty';
+  const migrationHashes = listMigrationFileNames().map((fileName) =>
+    hashFile(join(MIGRATIONS_DIRECTORY, fileName)),
+  );
+  return [COMMENT_PREFIX, demoHash, ...migrationHashes].join(' ');
 }
 
 async function findComment(databaseUrl) {

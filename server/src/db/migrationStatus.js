@@ -1,9 +1,15 @@
-import { readdir } from 'node:fs/promises';
+import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { queryRow, queryRows } from './query.js';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export function listMigrationFileNames() {
+  return readdirSync(MIGRATIONS_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .sort();
+}
 
 async function listAppliedMigrations(db) {
   const { hasTable } = await queryRow(
@@ -17,9 +23,8 @@ async function listAppliedMigrations(db) {
 /** Throws if a migration is pending, so that the server never runs on an outdated schema. */
 export async function assertMigrated(db) {
   const appliedNames = await listAppliedMigrations(db);
-  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
-  const pendingFileName = fileNames.find(
-    (fileName) => fileName.endsWith('.sql') && !appliedNames.includes(basename(fileName, '.sql')),
+  const pendingFileName = listMigrationFileNames().find(
+    (fileName) => !appliedNames.includes(basename(fileName, '.sql')),
   );
   if (pendingFileName) {
     throw new Error(`Migration ${pendingFileName} is pending. Run "npm run migrate".`);
