@@ -12,6 +12,7 @@ import { catalogHandlers } from './handlers/catalog';
 import { invoiceHandlers } from './handlers/invoices';
 import { numberHandlers } from './handlers/numbers';
 import { reportHandlers } from './handlers/reports';
+import { shiftHandlers } from './handlers/shifts';
 import { uploadHandlers } from './handlers/uploads';
 
 const SIGN_IN_ROUTE = 'POST /auth/google';
@@ -56,6 +57,7 @@ export function createFakeApi({ clock = createManualClock(), role = 'owner', sto
     ...invoiceHandlers,
     ...numberHandlers,
     ...reportHandlers,
+    ...shiftHandlers,
     ...uploadHandlers,
   };
   let seededNetwork;
