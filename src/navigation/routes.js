@@ -4,6 +4,7 @@ import { einvoiceRoutes } from '../screens/einvoice/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { invoiceRoutes } from '../screens/invoices/routes';
 import { printerRoutes } from '../screens/printer/routes';
+import { productsRoutes } from '../screens/products/routes';
 import { purchasesRoutes } from '../screens/purchases/routes';
 import { reportRoutes } from '../screens/reports/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -22,6 +23,7 @@ export const routes = [
   ...homeRoutes,
   ...invoiceRoutes,
   ...printerRoutes,
+  ...productsRoutes,
   ...purchasesRoutes,
   ...reportRoutes,
   ...settingsRoutes,

@@ -7,7 +7,7 @@ export const tableErrors = {
   },
   FILE_CONTENT_TOO_LARGE: {
     status: 413,
-    message: 'The unpacked workbook exceeds the size, memory or time limit.',
+    message: 'The parsed file exceeds the size, memory or time limit.',
   },
   FILE_TOO_MANY_ROWS: { status: 413, message: 'The file has more than details.maxRowCount rows.' },
   FILE_COLUMNS_MISSING: {

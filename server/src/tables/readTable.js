@@ -69,7 +69,7 @@ export function extractTable(sheets, { columns, maxRowCount = MAX_TABLE_ROW_COUN
   };
 }
 
-/** Reads a CSV or .xlsx file and extracts its table, as described at `extractTable`. */
-export async function readTable(bytes, { password, ...options }) {
-  return extractTable(await readSheets(bytes, { password }), options);
+/** Reads a CSV or .xlsx file. `options` are those of `extractTable`, and `password`. */
+export async function readTable(bytes, options) {
+  return extractTable(await readSheets(bytes, options), options);
 }

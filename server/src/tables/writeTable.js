@@ -2,7 +2,6 @@ import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
-import ExcelJS from 'exceljs';
 import { escapeFormula } from './formulaEscape.js';
 
 const NUMBER_FORMATS = { text: '@', integer: '#,##0' };
@@ -51,6 +50,8 @@ async function writeSheet(workbook, { name, columns, rows }) {
  * `{ key, header, type?: 'text' | 'integer', width? }`, and `rows` an iterable of objects.
  */
 export async function writeWorkbook(sheets) {
+  // Loaded on first use, because it is large and most processes never write a workbook.
+  const { default: ExcelJS } = await import('exceljs');
   const stream = new PassThrough();
   const content = buffer(stream);
   const options = { stream, useStyles: true, useSharedStrings: true };

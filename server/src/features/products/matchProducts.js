@@ -24,10 +24,11 @@ function getCodeMask({ barcode, sku }) {
   return (barcode ? BARCODE_FLAG : 0) | (sku ? SKU_FLAG : 0);
 }
 
-function recordMatch(state, input, product) {
-  state.productByInput.set(input, product);
+function recordCandidates(state, input, candidates) {
+  if (candidates.length === 1) state.productByInput.set(input, candidates[0]);
+  else state.ambiguousInputs.add(input);
   state.unmatchedInputs.delete(input);
-  state.unmatchedProducts.delete(product);
+  candidates.forEach((product) => state.unmatchedProducts.delete(product));
 }
 
 function matchByIdentifier(state, getKey) {
@@ -36,30 +37,32 @@ function matchByIdentifier(state, getKey) {
   );
   for (const input of state.unmatchedInputs) {
     const key = getKey(input);
-    if (key && productByKey.has(key)) recordMatch(state, input, productByKey.get(key));
+    if (key && productByKey.has(key)) recordCandidates(state, input, [productByKey.get(key)]);
   }
 }
 
-/** Equal codes have matched by now, so two namesakes that both have a barcode or a SKU differ. */
-function matchByName(state, getKey) {
+function groupProducts(products, getKey) {
   const groups = new Map();
-  for (const product of state.unmatchedProducts) {
+  for (const product of products) {
     const groupKey = `${getCodeMask(product)} ${getKey(product)}`;
-    // Two products are enough to tell that a name is ambiguous.
-    groups.set(groupKey, [product, ...(groups.get(groupKey) ?? [])].slice(0, 2));
+    if (!groups.has(groupKey)) groups.set(groupKey, []);
+    groups.get(groupKey).push(product);
   }
-  for (const input of state.unmatchedInputs) {
+  return groups;
+}
+
+/** Equal codes have matched by now, so two namesakes that both have a barcode or a SKU differ. */
+function matchByName(state, getKey, isEligible) {
+  const inputs = [...state.unmatchedInputs].filter(isEligible);
+  if (inputs.length === 0) return;
+  const groups = groupProducts(state.unmatchedProducts, getKey);
+  for (const input of inputs) {
     const key = getKey(input);
-    const candidates = CODE_MASKS.filter((mask) => (mask & getCodeMask(input)) === 0)
-      .flatMap((mask) => groups.get(`${mask} ${key}`) ?? [])
-      .filter((product) => state.unmatchedProducts.has(product));
-    if (candidates.length > 1 || state.ambiguousProducts.has(candidates[0])) {
-      candidates.forEach((product) => state.ambiguousProducts.add(product));
-      state.ambiguousInputs.add(input);
-      state.unmatchedInputs.delete(input);
-    } else if (candidates.length === 1) {
-      recordMatch(state, input, candidates[0]);
-    }
+    const masks = CODE_MASKS.filter((mask) => (mask & getCodeMask(input)) === 0);
+    const groupKeys = masks.map((mask) => `${mask} ${key}`);
+    const candidates = groupKeys.flatMap((groupKey) => groups.get(groupKey) ?? []);
+    groupKeys.forEach((groupKey) => groups.delete(groupKey));
+    if (candidates.length > 0) recordCandidates(state, input, candidates);
   }
 }
 
@@ -74,10 +77,13 @@ export function matchProducts(inputs, products) {
     unmatchedInputs: new Set(inputs),
     unmatchedProducts: new Set(products),
     ambiguousInputs: new Set(),
-    ambiguousProducts: new Set(),
   };
   Object.values(IDENTIFIER_GETTERS).forEach((getKey) => matchByIdentifier(state, getKey));
-  matchByName(state, getQualifiedNameKey);
-  matchByName(state, getNameKey);
+  // Inputs without a code go first. Otherwise a second import of one file could pair differently.
+  for (const hasCode of [false, true]) {
+    const isEligible = (input) => Boolean(getCodeMask(input)) === hasCode;
+    matchByName(state, getQualifiedNameKey, isEligible);
+    matchByName(state, getNameKey, isEligible);
+  }
   return { productByInput: state.productByInput, ambiguousInputs: state.ambiguousInputs };
 }

@@ -5,7 +5,7 @@ export default {
   FILE_ENCODING_UNSUPPORTED:
     "Some characters in this file can't be read. Save it as .xlsx or CSV UTF-8, then try again.",
   FILE_CONTENT_TOO_LARGE:
-    'This workbook holds too much data. Copy only the rows to import into a new file.',
+    'This file holds too much data. Copy only the rows to import into a new file.',
   FILE_TOO_MANY_ROWS:
     'A file can have at most {{maxRowCount, number}} rows. Split it into smaller files.',
   FILE_COLUMNS_MISSING: 'The header row is missing these columns: {{columns}}.',

@@ -2,7 +2,7 @@ export default {
   FILE_EMPTY: '這個檔案沒有可匯入的資料。',
   FILE_UNREADABLE: '無法讀取這個檔案。請另存為 Excel 活頁簿（.xlsx）或 CSV UTF-8 後再試一次。',
   FILE_ENCODING_UNSUPPORTED: '檔案中有無法辨識的文字。請另存為 .xlsx 或 CSV UTF-8 後再試一次。',
-  FILE_CONTENT_TOO_LARGE: '活頁簿的內容太多。請只把要匯入的資料複製到新檔案。',
+  FILE_CONTENT_TOO_LARGE: '檔案的內容太多。請只把要匯入的資料複製到新檔案。',
   FILE_TOO_MANY_ROWS: '一個檔案最多 {{maxRowCount, number}} 列，請分成幾個檔案匯入。',
   FILE_COLUMNS_MISSING: '標題列缺少這些欄位：{{columns}}。',
   FILE_COLUMN_REPEATED: '檔案中有多個「{{column}}」欄位，請只保留一個。',

@@ -1,4 +1,3 @@
-// Entry point of the child process that readWorkbookSheets starts.
 import { unzipSync } from 'fflate';
 import officeCrypto from 'officecrypto-tool';
 import readExcelFile from 'read-excel-file/universal';
@@ -48,13 +47,14 @@ async function parseCompoundFile(bytes, password) {
   return parseArchive(await officeCrypto.decrypt(bytes, { password }));
 }
 
-async function parseWorkbook({ bytes, password, isCompoundFile }) {
+/** Returns `{ sheets }` or `{ errorCode }`. Run it only in the parser process. */
+export async function parseWorkbook({ bytes, password, format }) {
   try {
-    return await (isCompoundFile ? parseCompoundFile(bytes, password) : parseArchive(bytes));
+    return await (format === 'compoundFile'
+      ? parseCompoundFile(bytes, password)
+      : parseArchive(bytes));
   } catch (error) {
     const isPasswordIncorrect = error.message === 'The password is incorrect';
     return { errorCode: isPasswordIncorrect ? 'FILE_PASSWORD_INCORRECT' : 'FILE_UNREADABLE' };
   }
 }
-
-process.on('message', async (request) => process.send(await parseWorkbook(request)));
