@@ -49,6 +49,16 @@ paths:
     $ref: './openapi/numbers.yaml#/paths/~1number-blocks~1{id}~1return'
   /number-availability:
     $ref: './openapi/numbers.yaml#/paths/~1number-availability'
+  /order-imports:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-imports'
+  /order-imports/{id}:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-imports~1{id}'
+  /order-imports/{id}/invoices:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-imports~1{id}~1invoices'
+  /order-item-links:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-item-links'
+  /order-template:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-template'
   /product-imports/preview:
     $ref: './openapi/product-files.yaml#/paths/~1product-imports~1preview'
   /product-imports:

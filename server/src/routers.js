@@ -6,6 +6,7 @@ import { createPublicHealthRouter } from './features/health/routes.js';
 import { createPublicInvitesRouter, createInvitesRouter } from './features/invites/routes.js';
 import { createInvoicesRouter } from './features/invoices/routes.js';
 import { createNumbersRouter } from './features/numbers/routes.js';
+import { createOnlineOrdersRouter } from './features/onlineOrders/routes.js';
 import { createProductFilesRouter } from './features/productFiles/routes.js';
 import { createProductPhotosRouter } from './features/productPhotos/routes.js';
 import { createProductsRouter } from './features/products/routes.js';
@@ -39,6 +40,7 @@ export const routerFactories = [
   createInvitesRouter,
   createInvoicesRouter,
   createNumbersRouter,
+  createOnlineOrdersRouter,
   createProductFilesRouter,
   createProductPhotosRouter,
   createProductsRouter,

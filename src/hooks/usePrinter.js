@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { selectPrintCount } from '../services/offline/invoiceQueue';
 import { usePrintCount } from './useQueue';
 
 /** Returns this phone's `pairedPrinter` (or null) and its `connectionState`. */
@@ -18,4 +19,10 @@ export function usePrintStatus(invoice) {
     isPrinting: useStore(printer.statusStore, (state) => state.pendingJobIds.includes(invoice.id)),
     printCount: usePrintCount(invoice),
   };
+}
+
+/** Returns a predicate for invoices whose original proof has not been printed or shared. */
+export function useIsUnprinted() {
+  const printCounts = useStore(useServices().queue, (state) => state.printCounts);
+  return (invoice) => selectPrintCount({ printCounts }, invoice) === 0;
 }

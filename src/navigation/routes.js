@@ -3,6 +3,7 @@ import { checkoutRoutes } from '../screens/checkout/routes';
 import { einvoiceRoutes } from '../screens/einvoice/routes';
 import { homeRoutes } from '../screens/home/routes';
 import { invoiceRoutes } from '../screens/invoices/routes';
+import { onlineOrdersRoutes } from '../screens/onlineOrders/routes';
 import { printerRoutes } from '../screens/printer/routes';
 import { productsRoutes } from '../screens/products/routes';
 import { purchasesRoutes } from '../screens/purchases/routes';
@@ -22,6 +23,7 @@ export const routes = [
   ...einvoiceRoutes,
   ...homeRoutes,
   ...invoiceRoutes,
+  ...onlineOrdersRoutes,
   ...printerRoutes,
   ...productsRoutes,
   ...purchasesRoutes,

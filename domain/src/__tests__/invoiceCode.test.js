@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isRightQrCode, parseInvoiceCode, parseSellerTaxId } from '../invoiceCode.js';
 
 const BARCODE = '11602AB000000010042';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseInvoiceCode } from '../invoiceCode.js';
 import { buildProofCodes } from '../proofCodes.js';
 

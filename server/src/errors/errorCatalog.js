@@ -4,6 +4,7 @@ import { commonErrors } from './commonErrors.js';
 import { inputErrors } from './inputErrors.js';
 import { invoiceErrors } from './invoiceErrors.js';
 import { numberErrors } from './numberErrors.js';
+import { onlineOrderErrors } from './onlineOrderErrors.js';
 import { rangeImportErrors } from './rangeImportErrors.js';
 import { reportErrors } from './reportErrors.js';
 import { shiftErrors } from './shiftErrors.js';
@@ -19,6 +20,7 @@ export const errorCatalog = {
   ...inputErrors,
   ...invoiceErrors,
   ...numberErrors,
+  ...onlineOrderErrors,
   ...rangeImportErrors,
   ...reportErrors,
   ...shiftErrors,

@@ -9,6 +9,7 @@ import home from './home';
 import invoices from './invoices';
 import lookup from './lookup';
 import menu from './menu';
+import onlineOrders from './onlineOrders';
 import printer from './printer';
 import productFiles from './productFiles';
 import products from './products';
@@ -37,6 +38,7 @@ export default {
   invoices,
   lookup,
   menu,
+  onlineOrders,
   printer,
   productFiles,
   products,

@@ -3,6 +3,7 @@ import { createCategoriesApi } from './categoriesApi';
 import { createDevicesApi } from './devicesApi';
 import { createInvoicesApi } from './invoicesApi';
 import { createNumbersApi } from './numbersApi';
+import { createOnlineOrdersApi } from './onlineOrdersApi';
 import { createProductFilesApi } from './productFilesApi';
 import { createProductsApi } from './productsApi';
 import { createPurchasesApi } from './purchasesApi';
@@ -25,6 +26,7 @@ export function createApi(client) {
     devices: createDevicesApi(client),
     invoices: createInvoicesApi(client),
     numbers: createNumbersApi(client),
+    onlineOrders: createOnlineOrdersApi(client),
     productFiles: createProductFilesApi(client),
     products: createProductsApi(client),
     purchases: createPurchasesApi(client),

@@ -7,6 +7,7 @@ import einvoice from './einvoice';
 import input from './input';
 import invoices from './invoices';
 import numbers from './numbers';
+import onlineOrders from './onlineOrders';
 import printer from './printer';
 import reports from './reports';
 import shifts from './shifts';
@@ -23,6 +24,7 @@ export default {
   ...input,
   ...invoices,
   ...numbers,
+  ...onlineOrders,
   ...printer,
   ...reports,
   ...shifts,

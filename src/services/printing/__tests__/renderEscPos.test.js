@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createRow, createText } from '../layout';
 import { renderEscPos } from '../renderEscPos';
 import { buildTestPageLayout } from '../testPageLayout';

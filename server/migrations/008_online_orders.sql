@@ -1,0 +1,37 @@
+-- Up Migration
+
+CREATE TABLE order_imports (
+  id uuid PRIMARY KEY,
+  store_id uuid NOT NULL REFERENCES stores,
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  file_name text NOT NULL,
+  ignored_headers text[] NOT NULL,
+  created_at timestamptz NOT NULL
+);
+
+CREATE INDEX order_imports_store_index ON order_imports (store_id, sequence);
+
+-- The parsed orders of a file. Neither the file nor its recipient columns are stored.
+CREATE TABLE imported_orders (
+  import_id uuid NOT NULL REFERENCES order_imports ON DELETE CASCADE,
+  order_key text NOT NULL,
+  row_number integer NOT NULL,
+  content jsonb NOT NULL,
+  PRIMARY KEY (import_id, order_key)
+);
+
+-- order_key is the order number without case and leading zeros, which a spreadsheet may change.
+CREATE TABLE order_invoices (
+  store_id uuid NOT NULL REFERENCES stores,
+  order_key text NOT NULL,
+  invoice_id uuid NOT NULL REFERENCES invoices,
+  PRIMARY KEY (store_id, order_key)
+);
+
+CREATE TABLE order_item_links (
+  store_id uuid NOT NULL,
+  item_key text NOT NULL,
+  product_id uuid NOT NULL,
+  PRIMARY KEY (store_id, item_key),
+  FOREIGN KEY (store_id, product_id) REFERENCES products (store_id, id)
+);

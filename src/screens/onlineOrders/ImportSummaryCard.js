@@ -1,0 +1,64 @@
+import { sumBy } from '@palmtill/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { Divider } from '../../components/Divider';
+import { HeroAmount } from '../../components/HeroAmount';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { ShippingDialog } from './ShippingDialog';
+
+export function ImportSummaryCard({ groups, collectsShipping }) {
+  const { t } = useTranslation();
+
+  if (groups.ready.length > 0) {
+    return <ReadySummaryCard orders={groups.ready} collectsShipping={collectsShipping} />;
+  }
+  const invoices = [...groups.invoiced, ...groups.needsCorrection]
+    .map((order) => order.invoice)
+    .filter((invoice) => invoice.status === 'issued');
+  return (
+    <Card>
+      <HeroAmount
+        label={t('onlineOrders.invoicedOrders', { count: invoices.length })}
+        amount={sumBy(invoices, (invoice) => invoice.total)}
+        caption={t('onlineOrders.nothingReady')}
+      />
+    </Card>
+  );
+}
+
+function ReadySummaryCard({ orders, collectsShipping }) {
+  const { t } = useTranslation();
+  const [isEditingShipping, setIsEditingShipping] = useState(false);
+
+  return (
+    <Card gap="sm">
+      <HeroAmount
+        label={t('onlineOrders.readyOrders', { count: orders.length })}
+        amount={sumBy(orders, (order) => order.total)}
+      />
+      <Divider dashed />
+      <Row>
+        <Column flex>
+          <Text variant="small" color="textSecondary">
+            {t(
+              collectsShipping
+                ? 'onlineOrders.shipping.included'
+                : 'onlineOrders.shipping.excluded',
+            )}
+          </Text>
+        </Column>
+        <TextButton
+          title={t('onlineOrders.shipping.change')}
+          onPress={() => setIsEditingShipping(true)}
+        />
+      </Row>
+      {(isEditingShipping || collectsShipping === null) && (
+        <ShippingDialog savedValue={collectsShipping} onClose={() => setIsEditingShipping(false)} />
+      )}
+    </Card>
+  );
+}
