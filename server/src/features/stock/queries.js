@@ -44,19 +44,21 @@ export function findDocumentState(db, table, storeId, documentId) {
 export function listMoveRows(db, productId, { cursor, limit }) {
   return queryRows(
     db,
-    `WITH history AS NOT MATERIALIZED (
-       SELECT *, sum(delta) OVER (ORDER BY at DESC, id DESC ROWS UNBOUNDED PRECEDING) - delta
-         AS newer_delta
-       FROM stock_moves WHERE product_id = $1
+    `WITH cursor_move AS (
+       SELECT at, id FROM stock_moves WHERE product_id = $1 AND id = $2 ORDER BY at DESC LIMIT 1
      ), page AS (
-       SELECT * FROM history
-       WHERE $2::bigint IS NULL OR (at, id) < (SELECT at, id FROM history WHERE id = $2 LIMIT 1)
+       SELECT * FROM stock_moves
+       WHERE product_id = $1 AND ($2 IS NULL OR (at, id) < (SELECT at, id FROM cursor_move))
        ORDER BY at DESC, id DESC
        LIMIT $3
+     ), newer_pages AS (
+       SELECT coalesce(sum(delta), 0) AS delta FROM stock_moves
+       WHERE product_id = $1 AND (at, id) >= (SELECT at, id FROM cursor_move)
      )
      SELECT page.id, page.product_id, page.delta, page.reason, page.note, page.at,
-       products.stock - page.newer_delta AS balance, page.user_id, users.name AS user_name,
-       page.invoice_id, page.document_id,
+       page.user_id, users.name AS user_name, page.invoice_id, page.document_id,
+       products.stock - newer_pages.delta + page.delta
+         - sum(page.delta) OVER (ORDER BY page.at DESC, page.id DESC) AS balance,
        CASE page.reason
          WHEN 'purchase' THEN (SELECT number::text FROM purchases WHERE id = page.document_id)
          WHEN 'count' THEN (SELECT number::text FROM stock_counts WHERE id = page.document_id)
@@ -64,9 +66,11 @@ export function listMoveRows(db, productId, { cursor, limit }) {
          ELSE (SELECT number FROM invoices WHERE id = page.invoice_id)
        END AS document_number
      FROM page
+     CROSS JOIN newer_pages
      JOIN products ON products.id = page.product_id
      JOIN users ON users.id = page.user_id
      ORDER BY page.at DESC, page.id DESC`,
     [productId, cursor, limit],
+    { prepare: false },
   );
 }
