@@ -1,6 +1,5 @@
 import { createClock } from '../../src/services/device/clock';
-import { createFakeBluetooth } from '../fakes/bluetooth';
-import { createFakeSystemPrint } from '../fakes/systemPrint';
+import { createVirtualBluetooth } from '../printer/virtualBluetooth';
 import { createManualAppState } from './manualAppState';
 import { createManualCamera } from './manualCamera';
 import { createManualNetwork } from './manualNetwork';
@@ -20,7 +19,7 @@ export function createTestServices() {
   return {
     config: CONFIG,
     appState: createManualAppState(),
-    bluetooth: createFakeBluetooth(),
+    bluetooth: createVirtualBluetooth(),
     camera: createManualCamera(),
     clock: createClock(),
     datePicker: { DayPicker: ({ renderButton }) => renderButton(jest.fn()) },
@@ -36,7 +35,7 @@ export function createTestServices() {
     secureStore: createMemorySecureStore(),
     splashScreen: createMockAdapter('hide'),
     storage: createMemoryStorage(),
-    systemPrint: createFakeSystemPrint(),
+    systemPrint: createMockAdapter('printDocument', 'shareDocument'),
     systemSettings: createMockAdapter('openAppSettings'),
   };
 }

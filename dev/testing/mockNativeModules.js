@@ -28,3 +28,10 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// @exodus/bytes takes a global Buffer to mean Node's TextDecoder, but Expo's decodes only UTF-8.
+// It is therefore loaded as on a phone, which has no Buffer.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/multi-byte.js');
+globalThis.Buffer = nodeBuffer;
