@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 const WHOLE_NUMBER_PATTERN = /^([+\-−]?)(?:NT\$|\$)? *(\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.0{1,2})?$/;
 
-// With the u flag, the surrogate range matches only unpaired surrogates.
-const UNSTORABLE_CHARACTER_PATTERN = /[\u0000-\u001f\u007f\ud800-\udfff\ufffe\uffff]/u;
+// The ranges leave out control characters, unpaired surrogates, U+FFFE and U+FFFF.
+const UNSTORABLE_CHARACTER_PATTERN = /[^ -~\u0080-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/u;
 
 /** Converts full-width characters to their ASCII forms and removes surrounding spaces. */
 export function normalizeTypedText(text) {

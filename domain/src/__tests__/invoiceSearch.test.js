@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { matchesInvoiceSearch, MAX_AMOUNT, parseSearchText } from '../index.js';
 import { createInvoice, PROPERTY_OPTIONS } from './support/invoices.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { allocateAmount, calculateIncludedTax, sumBy } from '../index.js';
 import { PROPERTY_OPTIONS } from './support/invoices.js';
 

@@ -13,13 +13,14 @@ import {
 } from '@palmtill/domain';
 import { addDays, addMinutes, max, min, subDays, subMinutes } from 'date-fns';
 import { executeStatement, queryRow } from '../../src/db/query.js';
+import { withTransaction } from '../../src/db/transaction.js';
 import { createAllowance } from '../../src/features/allowances/service.js';
+import { issueSales } from '../../src/features/invoices/serverIssuing.js';
 import { countUnreservedNumbers } from '../../src/features/numbers/issuing.js';
 import { listActiveProducts } from '../../src/features/products/queries.js';
 import { postPurchase } from '../../src/features/purchases/service.js';
 import { listSuppliers, saveSupplier } from '../../src/features/suppliers/service.js';
 import { voidInvoice } from '../../src/features/voids/service.js';
-import { issueCarts } from '../issueCarts.js';
 import { createRandomCart, createSaleTimes } from './carts.js';
 
 const HISTORY_DAYS = 60;
@@ -93,7 +94,9 @@ async function issueBatch(dependencies, { store, owner, cashier }, saleTimes) {
 
   const { userId } = cashier ?? owner;
   const sales = carts.map((cart, index) => ({ cart, userId, issuedAt: saleTimes[index] }));
-  const invoices = await issueCarts(dependencies, { store, actor: owner }, sales);
+  const invoices = await withTransaction(pool, (db) =>
+    issueSales(db, owner, { store, sales, now: dependencies.clock.now() }),
+  );
   if (invoices.length >= MIN_TODAY_SALE_COUNT) {
     await voidDemoInvoice(dependencies, owner, invoices.at(-3));
     await returnFirstItem(dependencies, owner, invoices.at(-6));
