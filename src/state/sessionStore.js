@@ -91,10 +91,14 @@ export function createSessionStore({ eraseUserData, ...dependencies }) {
     beginSession: ({ token, user, stores }) =>
       runExclusive(async () => {
         const previousProfile = await storage.readProfile();
-        if (previousProfile?.user.id !== user.id) await eraseUserData();
+        if (previousProfile?.user.id !== user.id) {
+          await storage.removeProfile();
+          await eraseUserData();
+        }
         const storeState = toStoreState(stores, previousProfile?.activeStoreId);
         const session = { ...storeState, token, user, isExpired: false };
-        await writeSession(session);
+        // With full storage the session lasts until the app closes, which lets it send the queue.
+        await writeSession(session).catch(ignoreError);
         state.setState(session);
       }),
 

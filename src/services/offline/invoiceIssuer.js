@@ -30,11 +30,7 @@ export function createInvoiceIssuer(dependencies) {
     });
     const errorCode = getInvoiceErrorCode(invoice);
     if (errorCode) throw createRefusal(errorCode, invoice.id);
-    try {
-      await queue.addInvoice(invoice);
-    } catch {
-      throw createRefusal('STORAGE_FULL', invoice.id);
-    }
+    await queue.addInvoice(invoice);
     return invoice;
   }
 

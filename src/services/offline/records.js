@@ -1,3 +1,5 @@
+import { ApiError } from '../api/ApiError';
+
 const FORMAT_VERSION = 1;
 const CACHE_KEY_PREFIX = 'cache:';
 const STORE_DATA_KEY_PATTERN = /^(?:cache|store):([^:]+):/;
@@ -29,6 +31,16 @@ export function createRecords(storage) {
     if (keys.length > 0) await storage.multiRemove(keys);
   }
 
+  async function writeAfterEviction(key, text) {
+    try {
+      await removeMatching((storedKey) => storedKey.startsWith(CACHE_KEY_PREFIX));
+      await storage.setItem(key, text);
+    } catch (error) {
+      const message = `Writing key "${key}" failed: ${error.message}`;
+      throw new ApiError({ kind: 'storage', code: 'STORAGE_FULL', message });
+    }
+  }
+
   return {
     read: async (key) => parseRecord(await storage.getItem(key)),
 
@@ -42,12 +54,7 @@ export function createRecords(storage) {
     /** Writes data that exists only on this phone. Evicts every cache if storage is full. */
     async write(key, data) {
       const text = serializeRecord(data);
-      try {
-        await storage.setItem(key, text);
-      } catch {
-        await removeMatching((storedKey) => storedKey.startsWith(CACHE_KEY_PREFIX));
-        await storage.setItem(key, text);
-      }
+      await storage.setItem(key, text).catch(() => writeAfterEviction(key, text));
     },
 
     writeCache: (key, data) => storage.setItem(key, serializeRecord(data)),

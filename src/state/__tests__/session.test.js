@@ -127,6 +127,15 @@ describe('sign-out', () => {
     expect(fakeApi.data.invoices).toMatchObject([{ userId: fakeApi.user.id }]);
   });
 
+  test('a member can sign in and send the unsent invoice while storage is full', async () => {
+    const { fakeApi, phone } = await startSignedOutWithUnsentInvoice();
+    phone.failWrites(/./);
+
+    await phone.signIn();
+
+    expect(listStoredNumbers(fakeApi)).toEqual(['AB00000001']);
+  });
+
   test('a user of another store neither sees nor sends the unsent invoice', async () => {
     const { fakeApi, phone } = await startSignedOutWithUnsentInvoice();
     const otherOwner = fakeApi.addUser({ email: 'other@example.com' });

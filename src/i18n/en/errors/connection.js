@@ -3,5 +3,5 @@ export default {
   REQUEST_TIMEOUT: 'The server is taking too long. Try again.',
   UNEXPECTED_RESPONSE: "Can't reach the server. If this Wi-Fi has a login page, open that first.",
   STORAGE_FULL:
-    "This phone's storage is full, so no invoice was issued. Free some space and try again.",
+    "This phone's storage is full, so nothing was saved. Free some space and try again.",
 };
