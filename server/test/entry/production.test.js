@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
@@ -47,6 +49,12 @@ describe('src/main.js', () => {
     return child;
   }
 
+  function createTemporaryDirectory() {
+    const directory = mkdtempSync(join(tmpdir(), 'palmtill-'));
+    onTestFinished(() => rmSync(directory, { recursive: true }));
+    return directory;
+  }
+
   test('exits with one line when it has no configuration', async () => {
     const child = spawnServer({});
 
@@ -62,8 +70,10 @@ describe('src/main.js', () => {
       ...EXAMPLE_ENVIRONMENT,
       DATABASE_URL: databaseUrl,
       TURNKEY_DATABASE_URL: databaseUrl,
+      TURNKEY_DIRECTORY: createTemporaryDirectory(),
       PORT: '0',
     });
+    child.stderr.pipe(process.stderr);
     const [firstLogLine] = await once(createInterface(child.stdout), 'line');
     const response = await fetch(`http://127.0.0.1:${JSON.parse(firstLogLine).port}/health`);
 
