@@ -24,7 +24,7 @@ test('acceptance 7: scanning and voiding an invoice returns the stock to 10', as
   await scanCode(page, buildInvoiceBarcode(invoice));
   await getButton(page, 'Void').click();
   await getButton(page, 'Wrong items').click();
-  await getButton(page, 'Void invoice').click();
+  await getButton(page, 'Void').click();
   await confirmDialog(page, 'Void');
 
   await expect(getButton(page, 'Reissue these items')).toBeVisible();

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { getStoreQueryKey } from '../state/createQueryClient';
+import { useActiveStoreId } from './useActiveStore';
 import { useQueueActions } from './useQueue';
 import { useStoreMutation } from './useStoreMutation';
 
@@ -8,9 +10,10 @@ import { useStoreMutation } from './useStoreMutation';
  * lasts as long as the calling component, so a second attempt repeats the first.
  */
 function useInvoiceMutation(invoiceId, sendRequest) {
-  const { random } = useServices();
+  const { queryClient, random } = useServices();
   const { syncInvoice } = useQueueActions();
   const [id] = useState(random.createId);
+  const queryKey = getStoreQueryKey(useActiveStoreId(), ['invoice', invoiceId]);
 
   return useStoreMutation({
     mutationFn: async (api, fields) => {
@@ -18,6 +21,11 @@ function useInvoiceMutation(invoiceId, sendRequest) {
       return sendRequest(api, { id, ...fields });
     },
     refreshCatalog: true,
+    onSuccess: (invoice) => queryClient.setQueryData(queryKey, invoice),
+    onError: (error) => {
+      // The form applies the server's rules, so a refusal means that the invoice changed meanwhile.
+      if (error.kind === 'refused') queryClient.invalidateQueries({ queryKey });
+    },
   });
 }
 

@@ -1,6 +1,6 @@
 export default {
   title: 'Void/Allowance/Print',
-  placeholder: 'Number, amount, tax ID, carrier',
+  placeholder: 'Number, amount, tax ID...',
   groups: { printed: 'Printed', notPrinted: 'Not printed' },
   showOlder: 'Show older invoices',
   offline: "You're offline. Only invoices saved on this phone are shown.",

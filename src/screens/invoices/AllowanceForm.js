@@ -44,6 +44,7 @@ export function AllowanceForm({ invoice, mutation }) {
 
   const footer = (
     <>
+      <FooterHint text={disabledReason} />
       <ValueRow
         label={t('allowances.remaining')}
         value={formatMoney(getAllowableAmount(invoice))}
@@ -54,7 +55,6 @@ export function AllowanceForm({ invoice, mutation }) {
         disabled={Boolean(disabledReason)}
         onPress={() => setIsConfirming(true)}
       />
-      <FooterHint text={disabledReason} />
     </>
   );
 

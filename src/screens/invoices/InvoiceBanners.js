@@ -7,8 +7,8 @@ import { useQueueActions } from '../../hooks/useQueue';
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 
 export function InvoiceBanners({ invoice }) {
-  const { voidRecord, uploadState, syncError } = invoice;
-  const hasFailed = uploadState === 'failed';
+  const { voidRecord, allowances, syncError } = invoice;
+  const hasFailed = [invoice, ...allowances].some(({ uploadState }) => uploadState === 'failed');
 
   return (
     <>

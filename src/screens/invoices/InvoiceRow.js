@@ -13,14 +13,16 @@ export function InvoiceRow({ invoice, onPress, showsDate = false }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormat();
   const { number, issuedAt, paymentMethod, total, status, uploadState, allowanceTotal } = invoice;
-  const issueTime = showsDate ? formatDateTime(issuedAt) : formatTime(issuedAt);
+  const subtitle = showsDate
+    ? formatDateTime(issuedAt)
+    : `${formatTime(issuedAt)} · ${t(`invoices.paymentMethods.${paymentMethod}`)}`;
 
   const content = (
     <View style={styles.row}>
       <Column flex gap="none">
         <Text variant="figure">{number}</Text>
         <Text variant="small" color="textSecondary">
-          {`${issueTime} · ${t(`invoices.paymentMethods.${paymentMethod}`)}`}
+          {subtitle}
         </Text>
         {allowanceTotal > 0 && (
           <Text variant="small" color="textSecondary">

@@ -61,6 +61,9 @@ export function VoidInvoiceForm({ invoice, mutation }) {
       footer={<VoidButtons disabledReasonKey={disabledReasonKey} onAction={setAction} />}
     >
       <InvoiceSummaryCard invoice={invoice} />
+      <Card>
+        <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
+      </Card>
       {isProofPrinted && (
         <Card padded={false}>
           <ChoiceRow
@@ -72,9 +75,6 @@ export function VoidInvoiceForm({ invoice, mutation }) {
           />
         </Card>
       )}
-      <Card>
-        <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
-      </Card>
       <Dialog
         destructive
         visible={action !== null && !mutation.isSuccess}
@@ -110,7 +110,7 @@ function VoidButtons({ disabledReasonKey, onAction }) {
         />
         <Button
           variant="destructive"
-          title={t('voids.title')}
+          title={t('invoices.void')}
           disabled={isDisabled}
           onPress={() => onAction('void')}
         />

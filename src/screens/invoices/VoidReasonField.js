@@ -34,7 +34,7 @@ export function VoidReasonField({ form, presetKeys }) {
         placeholder={t('voids.reasonPlaceholder')}
         suffix={`${reason.length}/${MAX_VOID_REASON_LENGTH}`}
       />
-      <ChipRow mode="wrap">
+      <ChipRow mode="fill">
         {presets.map((preset) => (
           <Chip
             key={preset}

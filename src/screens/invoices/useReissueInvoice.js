@@ -6,8 +6,8 @@ export function useReissueInvoice() {
   const navigation = useNavigation();
   const { refillFromInvoice } = useCartActions();
 
-  return async function reissueInvoice(invoice) {
-    await refillFromInvoice(invoice);
+  return function reissueInvoice(invoice) {
+    refillFromInvoice(invoice);
     navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Checkout' }] });
   };
 }

@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
+import { advanceTime, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+
+const DECEMBER_SALE_TIME = '2026-12-20T06:00:00Z';
+
+async function openInvoiceDetail({ invoiceFields, ...fakeApiOptions } = {}) {
+  const fakeApi = createFakeApi(fakeApiOptions);
+  const invoice = fakeApi.addInvoice(invoiceFields);
+  const app = await renderApp({ fakeApi });
+  if (invoiceFields?.issuedAt) await pressButton(app.user, /^Find/);
+  await pressButton(app.user, /^AB00000001/);
+  return { ...app, invoice };
+}
+
+async function openForm(buttonName, options) {
+  const app = await openInvoiceDetail(options);
+  await pressButton(app.user, buttonName);
+  return app;
+}
+
+test('a pending invoice becomes uploaded without a refresh', async () => {
+  const { invoice } = await openInvoiceDetail({ invoiceFields: { uploadState: 'pending' } });
+
+  invoice.uploadState = 'uploaded';
+  await advanceTime(3000);
+
+  expect(screen.getByText('Uploaded')).toBeOnTheScreen();
+});
+
+test('a printed invoice cannot be voided until the paper is taken back', async () => {
+  const { user } = await openForm('Void', { invoiceFields: { printCount: 1 } });
+  await pressButton(user, 'Wrong items');
+  expect(screen.getByRole('button', { name: 'Void' })).toBeDisabled();
+
+  await user.press(screen.getByRole('checkbox'));
+
+  expect(screen.getByRole('button', { name: 'Void' })).toBeEnabled();
+});
+
+test('offline, the void form says that it needs a connection', async () => {
+  const { services } = await openForm('Void');
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByText('Voiding needs a connection.')).toBeOnTheScreen();
+});
+
+test('after the void deadline, the screen says so and offers an allowance', async () => {
+  jest.setSystemTime(new Date('2027-01-13T00:00:00+08:00'));
+
+  await openForm('Void', { invoiceFields: { issuedAt: DECEMBER_SALE_TIME } });
+
+  expect(screen.getByText(/^The deadline for voiding has passed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Give an allowance' })).toBeOnTheScreen();
+});
+
+test('a cashier who may not void is sent to the owner and offered no allowance', async () => {
+  await openForm('Void', { role: 'cashier' });
+
+  expect(screen.getByText(/^Only the owner can void/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /allowance/i })).toBeNull();
+});
+
+test('returning 1 of 2 teas with a discount of 10 fills in a refund of 45', async () => {
+  const { user } = await openForm('Allowance');
+
+  await pressButton(user, 'Increase Tea');
+
+  expect(screen.getByLabelText('Refund for Tea')).toHaveDisplayValue('45');
+});
+
+test('leaving after "Return everything" asks before discarding the form', async () => {
+  const { user } = await openForm('Allowance');
+  await pressButton(user, 'Return everything');
+  expect(screen.getByLabelText('Refund for Tea')).toHaveDisplayValue('90');
+
+  await pressButton(user, 'Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a fractional refund is refused beside its field', async () => {
+  await openForm('Allowance');
+
+  fireEvent.changeText(screen.getByLabelText('Refund for Tea'), '4.5');
+  await advanceTime();
+
+  expect(screen.getAllByText('Enter a whole number')).toHaveLength(2);
+  expect(screen.getByRole('button', { name: /^Issue allowance/ })).toBeDisabled();
+});
+
+test('confirming an allowance again after a lost response refunds once', async () => {
+  const { user, fakeApi, invoice } = await openForm('Allowance');
+  fakeApi.dropResponse('POST /invoices/{id}/allowances');
+  await pressButton(user, 'Increase Tea');
+  await pressButton(user, /^Issue allowance/);
+  await pressButton(user, 'Confirm');
+  await advanceTime(20_000);
+  fakeApi.clearFaults();
+
+  await pressButton(user, 'Confirm');
+
+  expect(screen.getByText('Allowance of $45 issued')).toBeOnTheScreen();
+  expect(invoice.allowances).toHaveLength(1);
+});
