@@ -35,10 +35,10 @@ export function useCatalogQuery() {
 /** Returns the categories in the owner's order, each with its `productCount`. */
 export function useCategories() {
   const categories = useCatalogState((state) => state.categories);
-  const counts = useCatalogState((state) => state.productIndex.countByCategoryId);
+  const indexes = useCatalogState((state) => state.productIndex.indexesByCategoryId);
   return useMemo(
-    () => categories.map((item) => ({ ...item, productCount: counts.get(item.id) ?? 0 })),
-    [categories, counts],
+    () => categories.map((item) => ({ ...item, productCount: indexes.get(item.id)?.length ?? 0 })),
+    [categories, indexes],
   );
 }
 

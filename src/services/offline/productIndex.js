@@ -1,4 +1,5 @@
 import { normalizeBarcode, normalizeSearchText } from '@palmtill/domain';
+import { createTextSearch } from './textSearch';
 
 const INDEXED_FIELDS = ['name', 'barcode', 'sku', 'categoryId'];
 
@@ -19,18 +20,19 @@ export function buildProductIndex(products) {
     .sort(compareRows);
   const indexById = new Map();
   const indexByBarcode = new Map();
-  const countByCategoryId = new Map();
+  const indexesByCategoryId = new Map();
   rows.forEach(({ product: { id, barcode, categoryId } }, index) => {
     indexById.set(id, index);
     if (barcode) indexByBarcode.set(normalizeBarcode(barcode), index);
-    countByCategoryId.set(categoryId, (countByCategoryId.get(categoryId) ?? 0) + 1);
+    if (!indexesByCategoryId.has(categoryId)) indexesByCategoryId.set(categoryId, []);
+    indexesByCategoryId.get(categoryId).push(index);
   });
   return {
     products: rows.map((row) => row.product),
-    searchTexts: rows.map((row) => row.searchText),
+    searchIndexes: createTextSearch(rows.map((row) => row.searchText)),
     indexById,
     indexByBarcode,
-    countByCategoryId,
+    indexesByCategoryId,
   };
 }
 
@@ -60,15 +62,14 @@ export function replaceProducts(productIndex, changedProducts) {
 
 /** Lists the products of a category whose name, barcode or SKU contain every typed word. */
 export function filterProducts(productIndex, { categoryId, searchText }) {
-  const { products, searchTexts } = productIndex;
-  const words = normalizeSearchText(searchText ?? '')
-    .split(' ')
-    .filter(Boolean);
-  if (!categoryId && words.length === 0) return products;
-  const barcodeMatch = words.length === 1 && findProductByBarcode(productIndex, searchText);
-  return products.filter(
-    (product, index) =>
-      (!categoryId || product.categoryId === categoryId) &&
-      (product === barcodeMatch || words.every((word) => searchTexts[index].includes(word))),
-  );
+  const { products, indexByBarcode, indexesByCategoryId, searchIndexes } = productIndex;
+  const getProducts = (indexes = []) => indexes.map((index) => products[index]);
+  const query = normalizeSearchText(searchText ?? '');
+  if (!query) return categoryId ? getProducts(indexesByCategoryId.get(categoryId)) : products;
+
+  const indexes = searchIndexes(query);
+  const barcodeIndex = indexByBarcode.get(normalizeBarcode(searchText));
+  const hasOtherSpelling = barcodeIndex !== undefined && !indexes.includes(barcodeIndex);
+  const matches = getProducts(hasOtherSpelling ? [barcodeIndex, ...indexes] : indexes);
+  return categoryId ? matches.filter((product) => product.categoryId === categoryId) : matches;
 }
