@@ -80,7 +80,7 @@ paths:
         default: { $ref: './common.yaml#/components/responses/Error' }
     post:
       operationId: issueOrderBatch
-      summary: Issue the next 100 of the given orders that have no invoice. Owner only.
+      summary: Issue the next 200 of the given orders that have no invoice. Owner only.
       description: >
         Repeat the same request until `remainingCount` is 0. It is refused unless the store has
         unreserved numbers for all of the remaining orders.

@@ -98,7 +98,7 @@ export async function fetchOrderInvoices(seller, { id }) {
   return (await seller.client.get(`/order-imports/${id}/invoices`).expect(200)).body;
 }
 
-/** Imports and issues a file of at most 100 orders. Returns their invoices. */
+/** Imports and issues a file of at most 200 orders. Returns their invoices. */
 export async function invoiceOrders(seller, content) {
   const preview = await importOrders(seller, content);
   await issueBatch(seller, preview).expect(200);

@@ -99,14 +99,14 @@ describe('numbers', () => {
   });
 
   test('too few for the last batch refuses the first', async () => {
-    const seller = await createSeller(server, { numberCount: 100 });
-    const preview = await importOrders(seller, buildTemplateFile(buildNumberedRows(101)));
+    const seller = await createSeller(server, { numberCount: 250 });
+    const preview = await importOrders(seller, buildTemplateFile(buildNumberedRows(251)));
 
     const { body } = await issueBatch(seller, preview);
 
     expect(body).toMatchObject({
       code: 'NOT_ENOUGH_NUMBERS',
-      details: { requiredCount: 101, availableCount: 100 },
+      details: { requiredCount: 251, availableCount: 250 },
     });
     expect(await countInvoices(seller)).toEqual({ invoiceCount: 0, orderCount: 0 });
   });
@@ -114,14 +114,14 @@ describe('numbers', () => {
 
 describe('an order gets one invoice', () => {
   test('when an import is interrupted halfway and the file is imported again', async () => {
-    const seller = await createSeller(server, { numberCount: 200 });
-    const content = buildTemplateFile(buildNumberedRows(200));
-    await issueBatch(seller, await importOrders(seller, content)).expect({ remainingCount: 100 });
+    const seller = await createSeller(server, { numberCount: 400 });
+    const content = buildTemplateFile(buildNumberedRows(400));
+    await issueBatch(seller, await importOrders(seller, content)).expect({ remainingCount: 200 });
 
     await issueBatch(seller, await importOrders(seller, content)).expect({ remainingCount: 0 });
 
-    expect(await countInvoices(seller)).toEqual({ invoiceCount: 200, orderCount: 200 });
-    expect(await fetchTeaStock(seller)).toBe(-390);
+    expect(await countInvoices(seller)).toEqual({ invoiceCount: 400, orderCount: 400 });
+    expect(await fetchTeaStock(seller)).toBe(-790);
   });
 
   test('when a request is repeated after a lost response', async () => {

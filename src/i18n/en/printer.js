@@ -63,7 +63,7 @@ export default {
     title: 'Share the original?',
     message:
       'An invoice has one original, on paper or as a PDF. After this, every copy is marked as a reprint.',
-    confirm: 'Share PDF',
+    confirm: 'Share original',
   },
   progress: {
     printing: 'Printing invoices',

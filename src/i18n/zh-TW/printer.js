@@ -60,7 +60,7 @@ export default {
   shareOriginal: {
     title: '要分享正本嗎？',
     message: '每張發票只有一份正本，紙本或 PDF 擇一。之後再列印或分享都會標示「補印」。',
-    confirm: '分享 PDF',
+    confirm: '分享正本',
   },
   progress: {
     printing: '正在列印發票',

@@ -11,7 +11,7 @@ import { loadItemMatcher } from './linkService.js';
 import { insertOrderInvoices, listUninvoicedOrders } from './orderQueries.js';
 
 // Bounds the time for which a request locks products that checkout also sells.
-const BATCH_ORDER_COUNT = 100;
+const BATCH_ORDER_COUNT = 200;
 const SHIPPING_LINE_NAME = '運費';
 
 function buildCartLine(item, matchItem) {

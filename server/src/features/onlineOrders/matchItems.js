@@ -46,8 +46,9 @@ export function createItemMatcher(products, links) {
   const findBySku = indexProducts(products, 'sku', normalizeSku);
   const findByBarcode = indexProducts(products, 'barcode', normalizeBarcode);
   const findByName = indexProducts(products, 'name', normalizeSearchText);
+  const matchesByIdentity = new Map();
 
-  return function matchItem(item) {
+  function findMatch(item) {
     const itemKey = getItemKey(item);
     const linkedProduct = productsById.get(productIdsByItemKey.get(itemKey));
     const candidates = [
@@ -59,5 +60,11 @@ export function createItemMatcher(products, links) {
     ];
     const product = candidates.find(Boolean) ?? null;
     return { itemKey, name: getLineName(item), product, isLinked: Boolean(linkedProduct) };
+  }
+
+  return function matchItem(item) {
+    const identity = [item.name, item.optionName, ...item.codes].join('\n');
+    if (!matchesByIdentity.has(identity)) matchesByIdentity.set(identity, findMatch(item));
+    return matchesByIdentity.get(identity);
   };
 }
