@@ -1,6 +1,7 @@
 import { collapseWhitespace, parseWholeNumber } from '@palmtill/domain';
 
 const CURRENCY_PATTERN = /(?<=^[-−]?)(?:NT ?\$|NTD|TWD|NT|\$) ?| ?(?:元|NTD|TWD)$/i;
+const ACCOUNTING_NEGATIVE_PATTERN = /^\((.*)\)$/;
 const GROUPING_SPACE_PATTERN = /(?<=\d) (?=\d{3}\b)/g;
 const DECIMAL_PATTERN = /^[+\-−]?[\d,]*\.\d+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
@@ -21,7 +22,10 @@ function normalizeCell(text) {
 export function parseIntegerCell(text) {
   const normalizedText = normalizeCell(text);
   if (!normalizedText) return { value: null };
-  const number = normalizedText.replace(CURRENCY_PATTERN, '').replace(GROUPING_SPACE_PATTERN, ',');
+  const number = normalizedText
+    .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1')
+    .replace(CURRENCY_PATTERN, '')
+    .replace(GROUPING_SPACE_PATTERN, ',');
   const value = parseWholeNumber(number);
   if (Number.isSafeInteger(value)) return { value };
   return { errorCode: DECIMAL_PATTERN.test(number) ? 'CELL_FRACTIONAL' : 'CELL_NOT_NUMBER' };

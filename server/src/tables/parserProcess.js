@@ -1,7 +1,8 @@
 // Entry point of the child process that parseInChildProcess starts.
 
-// Bounds what the server receives: 20,000 rows of 100 columns.
-const MAX_CELL_COUNT = 2_000_000;
+// These bound what the server receives, over all sheets. A table's own row limit is checked there.
+const MAX_TOTAL_ROW_COUNT = 150_000;
+const MAX_TOTAL_CELL_COUNT = 2_000_000;
 
 async function parseFile(request) {
   // Loading only the parser in use shortens the process's start.
@@ -9,13 +10,11 @@ async function parseFile(request) {
   return (await import('./parseWorkbook.js')).parseWorkbook(request);
 }
 
-function countCells({ sheets = [] }) {
-  return sheets.flat().reduce((cellCount, row) => cellCount + row.values.length, 0);
+function limitResult(result) {
+  const rows = result.sheets?.flat() ?? [];
+  if (rows.length > MAX_TOTAL_ROW_COUNT) return { errorCode: 'FILE_TOO_MANY_ROWS' };
+  const cellCount = rows.reduce((count, row) => count + row.values.length, 0);
+  return cellCount > MAX_TOTAL_CELL_COUNT ? { errorCode: 'FILE_CONTENT_TOO_LARGE' } : result;
 }
 
-process.on('message', async (request) => {
-  const result = await parseFile(request);
-  process.send(
-    countCells(result) > MAX_CELL_COUNT ? { errorCode: 'FILE_CONTENT_TOO_LARGE' } : result,
-  );
-});
+process.on('message', async (request) => process.send(limitResult(await parseFile(request))));

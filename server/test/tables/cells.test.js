@@ -14,6 +14,7 @@ describe('parseIntegerCell', () => {
     ['1\u00A0200', 1200],
     ['-$40', -40],
     ['−3', -3],
+    ['(2)', -2],
     ['', null],
     ['-', null],
   ])('%j is %j', (text, value) => {

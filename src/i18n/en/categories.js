@@ -7,6 +7,7 @@ export default {
   rename: 'Rename category',
   delete: 'Delete category',
   name: 'Category name',
+  choose: 'Choose a category',
   namePlaceholder: 'Such as Drinks',
   orderHint: 'Checkout shows categories in this order. Tap one to rename or delete it.',
   moveUp: 'Move {{name}} up',

@@ -14,7 +14,7 @@ export default {
   },
   exportFileName: 'products-{{day}}',
   templateFileName: 'product-template',
-  introTitle: 'Add or update many products at once',
+  introTitle: 'Add many products at once',
   introMessage: 'Excel (.xlsx) or CSV, up to 20,000 rows or 10 MB.',
   tips: {
     columnsTitle: 'Name and price are enough',

@@ -60,8 +60,8 @@ export default {
   hints: {
     price: 'Including any tax',
     cost: 'Hidden from cashiers',
-    trackStock: 'Turn off for services and made-to-order drinks',
-    taxExempt: 'For goods such as fresh produce, eggs and rice',
+    trackStock: 'Off for services or fresh drinks',
+    taxExempt: 'Such as produce, eggs and rice',
   },
   inStock: 'In stock',
   adjustStock: 'Adjust stock',

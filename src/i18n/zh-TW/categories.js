@@ -7,6 +7,7 @@ export default {
   rename: '重新命名分類',
   delete: '刪除分類',
   name: '分類名稱',
+  choose: '請選擇分類',
   namePlaceholder: '例如：飲料',
   orderHint: '結帳時會依這個順序顯示分類。點選分類可重新命名或刪除。',
   moveUp: '將「{{name}}」上移',

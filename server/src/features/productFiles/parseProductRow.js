@@ -44,8 +44,8 @@ function parseField(text, [parseCell, schema]) {
   return error ? { errorCode: error.issues[0].message } : { value: data };
 }
 
-function isTotalRow({ name, categoryName, barcode, sku }) {
-  return TOTAL_LABEL_PATTERN.test(name) && !categoryName && !barcode && !sku;
+function isTotalRow({ name, categoryName }) {
+  return TOTAL_LABEL_PATTERN.test(name) && !categoryName;
 }
 
 function parseCells(cells) {
