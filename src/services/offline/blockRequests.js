@@ -10,16 +10,25 @@ function isFinalRefusal(error) {
 export function createBlockRequests({ numberBlocks, getStoreApi, random }) {
   const { getRecord, updateRecord } = numberBlocks;
 
+  // A delayed copy of a refused request can still succeed, so the next request reuses its id.
+  function finishReserveRequest(storeId, block) {
+    return updateRecord(storeId, ({ blocks, reserveRequest, refusedRequestIdByPeriod }) => ({
+      blocks: block ? [...blocks, { ...block, next: block.start }] : blocks,
+      reserveRequest: null,
+      refusedRequestIdByPeriod: {
+        ...refusedRequestIdByPeriod,
+        [reserveRequest.period]: block ? undefined : reserveRequest.id,
+      },
+    }));
+  }
+
   async function sendReserveRequest(storeId) {
     const { reserveRequest } = getRecord(storeId);
     try {
       const block = await getStoreApi(storeId).numbers.reserveBlock(reserveRequest);
-      await updateRecord(storeId, ({ blocks }) => ({
-        blocks: [...blocks, { ...block, next: block.start }],
-        reserveRequest: null,
-      }));
+      await finishReserveRequest(storeId, block);
     } catch (error) {
-      if (isFinalRefusal(error)) await updateRecord(storeId, () => ({ reserveRequest: null }));
+      if (isFinalRefusal(error)) await finishReserveRequest(storeId, null);
       throw error;
     }
   }
@@ -43,8 +52,8 @@ export function createBlockRequests({ numberBlocks, getStoreApi, random }) {
 
     /** Call `repeatStoredRequests` first: a record holds one reserve request. */
     async reserveBlock(storeId, { period, canTakeLastBlock }) {
-      const reserveRequest = { id: random.createId(), period, canTakeLastBlock };
-      await updateRecord(storeId, () => ({ reserveRequest }));
+      const id = getRecord(storeId).refusedRequestIdByPeriod[period] ?? random.createId();
+      await updateRecord(storeId, () => ({ reserveRequest: { id, period, canTakeLastBlock } }));
       await sendReserveRequest(storeId);
     },
 

@@ -15,6 +15,7 @@ const CLOCK_CHECK_KEY = 'clockCheck';
 const EMPTY_RECORD = {
   blocks: [],
   reserveRequest: null,
+  refusedRequestIdByPeriod: {},
   returnRequests: [],
   availabilityByPeriod: {},
 };

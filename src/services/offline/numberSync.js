@@ -10,6 +10,14 @@ import {
 import { createBlockRequests, ignoreFinalRefusal } from './blockRequests';
 import { coalesceCalls, createMutex } from './concurrency';
 
+function canGetBlock(record, period, canTakeLastBlock) {
+  const { unreservedCount = 0, deviceCount = 0 } = record.availabilityByPeriod[period] ?? {};
+  if (unreservedCount > (canTakeLastBlock ? 0 : NUMBER_BLOCK_SIZE)) return true;
+  // The server counts more numbers for this phone if it granted a delayed copy of a refused request.
+  const wasRefused = Boolean(record.refusedRequestIdByPeriod[period]);
+  return wasRefused && deviceCount > countHeldNumbers(record.blocks, period);
+}
+
 /** Creates the policy that decides when this phone reserves and returns numbers. */
 export function createNumberSync({ session, numberBlocks, getStoreApi, clock, random }) {
   const requests = createBlockRequests({ numberBlocks, getStoreApi, random });
@@ -27,12 +35,10 @@ export function createNumberSync({ session, numberBlocks, getStoreApi, clock, ra
   }
 
   async function reserveIfNeeded(storeId, period) {
-    const { blocks, availabilityByPeriod } = numberBlocks.getRecord(storeId);
-    const heldCount = countHeldNumbers(blocks, period);
+    const record = numberBlocks.getRecord(storeId);
+    const heldCount = countHeldNumbers(record.blocks, period);
     const canTakeLastBlock = openCheckoutCount > 0;
-    const unreservedCount = availabilityByPeriod[period]?.unreservedCount ?? 0;
-    const isAvailable = unreservedCount > (canTakeLastBlock ? 0 : NUMBER_BLOCK_SIZE);
-    if (heldCount >= RESERVE_THRESHOLD || !isAvailable) return;
+    if (heldCount >= RESERVE_THRESHOLD || !canGetBlock(record, period, canTakeLastBlock)) return;
 
     await requests.reserveBlock(storeId, { period, canTakeLastBlock }).catch(ignoreFinalRefusal);
     await fetchServerStatus(storeId);

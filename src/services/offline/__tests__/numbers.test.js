@@ -6,6 +6,8 @@ import {
   startShop,
 } from '../../../../dev/testing/testPhone';
 
+const RESERVE_ROUTE = 'POST /number-ranges/reserve';
+
 describe('reserving', () => {
   test('two phones that reserve at once sell different numbers offline', async () => {
     const fakeApi = createShopApi();
@@ -38,13 +40,25 @@ describe('reserving', () => {
 
   test('a lost reserve response and a restart strand no block', async () => {
     const fakeApi = createShopApi();
-    fakeApi.dropResponse('POST /number-ranges/reserve', { times: 1 });
+    fakeApi.dropResponse(RESERVE_ROUTE, { times: 1 });
     const phone = await startPhone(fakeApi);
 
     await phone.restartApp();
 
     expect(phone.listBlocks()).toMatchObject([{ next: 1, end: 50 }]);
     expect(fakeApi.data.numberBlocks).toHaveLength(1);
+  });
+
+  test('a block granted to a delayed copy of a refused request reaches the phone', async () => {
+    const { fakeApi, phone } = await startShop({ end: 50 });
+    fakeApi.refuse(RESERVE_ROUTE, { status: 409, code: 'NO_INVOICE_NUMBERS' }, { times: 1 });
+    await phone.openCheckout();
+    const [{ body }] = fakeApi.getRequests(RESERVE_ROUTE);
+    await phone.runtime.getStoreApi(fakeApi.store.id).numbers.reserveBlock(body);
+
+    await phone.runtime.sync.requestSync();
+
+    expect(phone.listBlocks()).toMatchObject([{ next: 1, end: 50 }]);
   });
 
   test('reserveExtraBlock adds 50 numbers', async () => {

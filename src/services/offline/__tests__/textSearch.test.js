@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTextSearch } from '../textSearch';
 
 const shortText = fc.string({ unit: fc.constantFrom('a', 'b', ' '), maxLength: 5 });
