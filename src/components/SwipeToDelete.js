@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const ACTION_WIDTH = 80;
 
 /** In a `List`, give it the item's `key`, so that a recycled row does not stay open. */
-export function SwipeToDelete({ onDelete, label, children }) {
+export function SwipeToDelete({ onDelete, label, children, ...swipeableProps }) {
   const { t } = useTranslation();
 
   function renderDeleteAction(_progress, _translation, swipeable) {
@@ -29,7 +29,11 @@ export function SwipeToDelete({ onDelete, label, children }) {
   }
 
   return (
-    <ReanimatedSwipeable overshootRight={false} renderRightActions={renderDeleteAction}>
+    <ReanimatedSwipeable
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      {...swipeableProps}
+    >
       <View style={styles.row}>{children}</View>
     </ReanimatedSwipeable>
   );
