@@ -3,6 +3,7 @@ import { loadDemoActors, seedAccounts } from './accounts.js';
 import { seedCatalog } from './catalog.js';
 import { refreshInvoices } from './invoices.js';
 import { refreshNumbers, seedNumbers } from './numbers.js';
+import { seedOnlineOrders } from './onlineOrders.js';
 import { seedShifts } from './shifts.js';
 import { seedStock } from './stock.js';
 import { markDemoHistoryUploaded } from './uploads.js';
@@ -25,6 +26,7 @@ async function seedDemoData(dependencies) {
   await refreshSales(dependencies, demo);
   await seedStock(dependencies, demo);
   await seedShifts(dependencies, demo);
+  await seedOnlineOrders(dependencies, demo);
 }
 
 /** Creates the demo stores in a new database, or brings their numbers and sales up to today. */

@@ -1,6 +1,7 @@
 import { beforeAll } from 'vitest';
 import { setUpTestServer } from '../support/testServer.js';
 import { createSnapshotTool, listChangedRows } from './databaseSnapshot.js';
+import { sendRequest } from './operations.js';
 import { createStoreFixture } from './storeFixture.js';
 
 const OTHER_STORE_NAME = 'Other store';
@@ -8,18 +9,6 @@ const UUIDS_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 export function listUuids(value) {
   return JSON.stringify(value)?.match(UUIDS_PATTERN) ?? [];
-}
-
-function sendRequest(client, { method, path }, { id, query = {}, body, file }) {
-  const pendingRequest = client[method](
-    path.replace('{id}', encodeURIComponent(String(id).toWellFormed())),
-  );
-  const queryEntries = Object.entries(query).filter(([, value]) => value !== undefined);
-  pendingRequest.query(new URLSearchParams(queryEntries).toString());
-  if (file) return pendingRequest.type('application/octet-stream').send(file);
-  return body === undefined
-    ? pendingRequest
-    : pendingRequest.type('json').send(JSON.stringify(body));
 }
 
 /** `setUpTestServer` with two unrelated stores, `fixture` and `otherFixture`. */

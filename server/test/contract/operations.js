@@ -46,3 +46,16 @@ function loadOperations() {
 
 /** Every operation of openapi.yaml, as `{ operationId, method, path, parameters, bodySchema }`. */
 export const OPERATIONS = loadOperations();
+
+/** Sends `request` to `operation` through the supertest agent `client`. */
+export function sendRequest(client, { method, path }, { id, query = {}, body, file }) {
+  const pendingRequest = client[method](
+    path.replace('{id}', encodeURIComponent(String(id).toWellFormed())),
+  );
+  const queryEntries = Object.entries(query).filter(([, value]) => value !== undefined);
+  pendingRequest.query(new URLSearchParams(queryEntries).toString());
+  if (file) return pendingRequest.type('application/octet-stream').send(file);
+  return body === undefined
+    ? pendingRequest
+    : pendingRequest.type('json').send(JSON.stringify(body));
+}
