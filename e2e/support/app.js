@@ -1,7 +1,5 @@
 import { API_URL } from './environment';
 
-const HOLD_DURATION_MS = 1300;
-
 /** Points the dev entry at the tests' server, in every page of the browser `context`. */
 export async function connectToTestServer(context) {
   await context.addInitScript((apiUrl) => {
@@ -14,6 +12,10 @@ export async function connectToTestServer(context) {
 /** Finds a button by its whole name, or by a pattern. */
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
 }
 
 /** Finds text on the focused screen; the stack keeps the screens below it mounted. */
@@ -51,10 +53,18 @@ export async function setDevSwitch(page, label, isOn) {
 
 /** Shows `text` to the fake camera of the open scanner. */
 export async function scanCode(page, text) {
-  await page.getByRole('textbox', { name: 'Code in front of the camera' }).fill(text);
+  await getField(page, 'Code in front of the camera').fill(text);
   await getButton(page, 'Show to camera').click();
 }
 
+/** Touches `button` until it disappears. Playwright's own touch API can only tap. */
 export async function holdButton(button) {
-  await button.click({ delay: HOLD_DURATION_MS });
+  const page = button.page();
+  await button.tap({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await button.waitFor({ state: 'hidden' });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -1,5 +1,16 @@
 import { expect } from '@playwright/test';
-import { getButton, getText, holdButton, openMenuEntry } from './app';
+import { getButton, getField, getText, holdButton, openMenuEntry, signIn } from './app';
+import { addNumberRange, createTea } from './arrange';
+
+/** Adds Tea and 50 numbers, opens checkout, and returns Tea once the phone holds the numbers. */
+export async function openTeaCheckout(page, owner) {
+  const [tea] = await Promise.all([createTea(owner.api), addNumberRange(owner.api)]);
+  await signIn(page, owner.account);
+  await getButton(page, 'Quick Checkout').click();
+  await expect(getText(page, '50 invoice numbers left')).toBeVisible();
+  await expect(getButton(page, 'Add Tea')).toBeVisible();
+  return tea;
+}
 
 export function getNextButton(page) {
   return getButton(page, /^Next/);
@@ -23,6 +34,6 @@ export async function sellTea(page) {
   await getButton(page, 'Add Tea').click();
   await getButton(page, 'Increase Tea').click();
   await openDetailsStep(page);
-  await page.getByRole('textbox', { name: 'Discount' }).fill('10');
+  await getField(page, 'Discount').fill('10');
   await confirmSale(page);
 }

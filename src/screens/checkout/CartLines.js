@@ -1,27 +1,21 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { useCartActions } from '../../hooks/useCart';
 import { useProduct } from '../../hooks/useCatalog';
 import { formatMoney } from '../../utils/formatNumber';
 import { LineRow } from './LineRow';
-import { QuantitySheet } from './QuantitySheet';
 
-export function CartLines({ lines }) {
-  const [editedLine, setEditedLine] = useState(null);
-
+export function CartLines({ lines, onEdit }) {
   if (lines.length === 0) {
     return null;
   }
   return (
-    <>
-      <ListCard>
-        {lines.map((line) => (
-          <CartLine key={line.id} line={line} onEdit={setEditedLine} />
-        ))}
-      </ListCard>
-      {editedLine && <QuantitySheet line={editedLine} onClose={() => setEditedLine(null)} />}
-    </>
+    <ListCard>
+      {lines.map((line) => (
+        <CartLine key={line.id} line={line} onEdit={onEdit} />
+      ))}
+    </ListCard>
   );
 }
 

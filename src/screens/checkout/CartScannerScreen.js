@@ -1,14 +1,17 @@
 import { getCarrierType } from '@palmtill/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { useCart, useCartActions } from '../../hooks/useCart';
 import { ProductScanner } from '../scanner/ProductScanner';
 import { CartBar } from './CartBar';
 import { CartLines } from './CartLines';
+import { QuantitySheet } from './QuantitySheet';
 
 export function CartScannerScreen() {
   const { t } = useTranslation();
   const { addProduct, setBuyerFieldEnabled, setFields } = useCartActions();
+  const [editedLine, setEditedLine] = useState(null);
 
   function addScannedProduct(product) {
     const { qty, errorCode } = addProduct(product);
@@ -31,13 +34,19 @@ export function CartScannerScreen() {
   }
 
   return (
-    <ProductScanner onProduct={addScannedProduct} onOtherCode={acceptCarrier} overlay={<CartBar />}>
-      <ScannedLines />
+    <ProductScanner
+      onProduct={addScannedProduct}
+      onOtherCode={acceptCarrier}
+      isPaused={editedLine !== null}
+      overlay={<CartBar />}
+    >
+      <ScannedLines onEdit={setEditedLine} />
+      {editedLine && <QuantitySheet line={editedLine} onClose={() => setEditedLine(null)} />}
     </ProductScanner>
   );
 }
 
-function ScannedLines() {
+function ScannedLines({ onEdit }) {
   const { t } = useTranslation();
   const { lines } = useCart();
 
@@ -49,5 +58,5 @@ function ScannedLines() {
     );
   }
   // Newest first, because only a few lines fit under the camera.
-  return <CartLines lines={[...lines].reverse()} />;
+  return <CartLines lines={[...lines].reverse()} onEdit={onEdit} />;
 }

@@ -12,6 +12,7 @@ import { CheckoutStep } from './CheckoutStep';
 import { ClearCartDialog } from './ClearCartDialog';
 import { LastSaleCard } from './LastSaleCard';
 import { BlockedNotice, LowNumbersBanner } from './NumberNotices';
+import { QuantitySheet } from './QuantitySheet';
 import { SuspendCartSheet } from './SuspendCartSheet';
 import { SuspendedCartsBanner } from './SuspendedCartsBanner';
 import { UnlistedSaleCard } from './UnlistedSaleCard';
@@ -22,6 +23,7 @@ export function CartScreen() {
   const lastInvoice = useLastInvoice();
   const readiness = useSaleReadiness();
   const [openOverlay, setOpenOverlay] = useState(null);
+  const [editedLine, setEditedLine] = useState(null);
   const [isUnlistedOpen, setIsUnlistedOpen] = useState(cart.unlistedAmount !== '');
   const isEmpty = isCartEmpty(cart);
   const isBlocked = !readiness.canSell && !readiness.isChecking;
@@ -59,7 +61,7 @@ export function CartScreen() {
         <LowNumbersBanner count={readiness.remainingCount} />
       )}
       <SuspendedCartsBanner />
-      <CartLines lines={cart.lines} />
+      <CartLines lines={cart.lines} onEdit={setEditedLine} />
       {showsEditor && isEmpty && !isUnlistedOpen && (
         <EmptyState
           icon="cart-outline"
@@ -70,6 +72,7 @@ export function CartScreen() {
       {showsEditor && (
         <UnlistedSaleCard cart={cart} isOpen={isUnlistedOpen} onToggle={setIsUnlistedOpen} />
       )}
+      {editedLine && <QuantitySheet line={editedLine} onClose={() => setEditedLine(null)} />}
       <SuspendCartSheet cart={cart} visible={openOverlay === 'suspend'} onClose={closeOverlay} />
       <ClearCartDialog visible={openOverlay === 'clear'} onClose={closeOverlay} />
     </CheckoutStep>

@@ -25,7 +25,10 @@ export function ConfirmScreen() {
   const footer = (
     <>
       <ErrorBanner error={error} />
-      <HoldToConfirmButton total={totals.total} onConfirm={() => confirmSale(sale)} />
+      <HoldToConfirmButton
+        dialogTitle={t('checkout.issueTitle', { total: formatMoney(totals.total) })}
+        onConfirm={() => confirmSale(sale)}
+      />
     </>
   );
 

@@ -13,7 +13,6 @@ import { Dialog } from '../../components/Dialog';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, TRANSITION_DURATION_MS } from '../../styles/tokens';
-import { formatMoney } from '../../utils/formatNumber';
 import { FooterHint } from './FooterHint';
 
 const CONFIRM_HOLD_DURATION_MS = 1000;
@@ -58,7 +57,7 @@ function useHoldGesture(onComplete) {
 }
 
 /** A screen reader cannot hold a button, so activating it opens a confirmation dialog instead. */
-export function HoldToConfirmButton({ total, onConfirm }) {
+export function HoldToConfirmButton({ dialogTitle, onConfirm }) {
   const { t } = useTranslation();
   const { fillStyle, startHold, cancelHold } = useHoldGesture(onConfirm);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -93,7 +92,7 @@ export function HoldToConfirmButton({ total, onConfirm }) {
       <Dialog
         visible={isDialogVisible}
         icon="receipt-outline"
-        title={t('checkout.issueTitle', { total: formatMoney(total) })}
+        title={dialogTitle}
         confirmLabel={t('checkout.issueInvoice')}
         onConfirm={confirmFromDialog}
         onCancel={() => setIsDialogVisible(false)}

@@ -45,6 +45,7 @@ function CashFields({ cart, total, cashReceived, errorCodes }) {
         placeholder={t('checkout.optional')}
         keyboardType="number-pad"
         textAlign="right"
+        selectTextOnFocus
       />
       <ChipRow mode="fill">
         {[total, ...listCashSuggestions(total)].map((amount) => (
@@ -52,7 +53,7 @@ function CashFields({ cart, total, cashReceived, errorCodes }) {
             key={amount}
             label={amount === total ? t('checkout.exactCash') : formatMoney(amount)}
             selected={amount === cashReceived}
-            onPress={() => setFields({ cashReceived: String(amount) })}
+            onPress={() => setFields({ cashReceived: formatMoney(amount) })}
           />
         ))}
       </ChipRow>

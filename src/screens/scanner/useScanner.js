@@ -13,7 +13,8 @@ function useScanFeedback() {
   const [feedback, setFeedback] = useState(null);
 
   useEffect(() => {
-    const timer = feedback && setTimeout(() => setFeedback(null), FEEDBACK_DURATION_MS);
+    const clearFeedback = () => setFeedback((current) => (current === feedback ? null : current));
+    const timer = feedback && setTimeout(clearFeedback, FEEDBACK_DURATION_MS);
     return () => clearTimeout(timer);
   }, [feedback]);
 
