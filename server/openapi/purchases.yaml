@@ -134,10 +134,9 @@ components:
         nextCursor: { type: string, nullable: true }
     PurchaseSuggestion:
       type: object
-      required: [productId, name, qty, unitCost]
+      required: [productId, qty, unitCost]
       properties:
         productId: { $ref: './common.yaml#/components/schemas/Id' }
-        name: { type: string }
         qty: { type: integer }
         unitCost:
           type: integer

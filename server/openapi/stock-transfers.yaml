@@ -148,11 +148,12 @@ components:
         closedAt: { type: string, format: date-time, nullable: true }
     StockTransferLine:
       type: object
-      required: [productId, name, qty, receivedQty, unitCost]
+      required: [productId, destinationProductId, name, qty, receivedQty, unitCost]
       properties:
         productId:
           type: string
           description: The sending store's product.
+        destinationProductId: { type: string, nullable: true }
         name: { type: string }
         qty: { type: integer }
         receivedQty: { type: integer, nullable: true }

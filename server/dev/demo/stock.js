@@ -66,7 +66,7 @@ async function seedDelivery(dependencies, owner, { supplier, skus, note }) {
 
 async function seedCount(dependencies, owner) {
   const countedAt = dependencies.clock.now().toISOString();
-  const count = { id: randomUUID(), categoryName: '文具', sentAt: countedAt };
+  const count = { id: randomUUID(), categoryName: '文具 Stationery', sentAt: countedAt };
   const products = await findProductsBySku(
     dependencies,
     owner,

@@ -146,7 +146,7 @@ describe('suggestions', () => {
 
     const response = await owner.client.get('/purchase-suggestions');
 
-    expect(response.body).toEqual([{ productId: tea.id, name: 'Tea', qty: 13, unitCost: 40 }]);
+    expect(response.body).toEqual([{ productId: tea.id, qty: 13, unitCost: 40 }]);
   });
 
   test('sales older than 28 days are ignored', async () => {

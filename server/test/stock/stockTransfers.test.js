@@ -40,6 +40,17 @@ describe('sending', () => {
     expect(await readStock(server, tea)).toBe(6);
   });
 
+  test("numbers run across the owner's stores", async () => {
+    const { owner, branch } = await createTransferInTransit();
+    const branchTea = await createTestProduct(server.dependencies, branch.actor);
+
+    const response = await branch.client
+      .post('/stock-transfers')
+      .send(buildTransfer(branchTea, owner));
+
+    expect(response.body.number).toBe(2);
+  });
+
   test("another owner's store is refused as the destination", async () => {
     const { owner, tea } = await createOwnerWithTea(server);
     const transfer = buildTransfer(tea, await createOwner(server));

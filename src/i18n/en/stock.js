@@ -28,7 +28,7 @@ export default {
   increase: '+ Add',
   decrease: '− Remove',
   change: 'Change',
-  newStock: 'New stock {{stock}}',
+  newStock: 'New stock: {{stock}}',
   reason: 'Reason',
   reasonPlaceholder: 'Choose below or type your own',
   adjustReasons: {

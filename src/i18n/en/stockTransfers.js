@@ -25,7 +25,8 @@ export default {
   sent: 'Transfer sent',
   receive: 'Receive',
   receiveTransfer: 'Receive transfer',
-  receiveHint: 'Check what arrived. Tap a product if fewer came.',
+  receiveHint:
+    'Check the delivery against this list. If fewer arrived, tap the product to correct it.',
   receivedQty: 'Quantity that arrived',
   sentQty: 'Sent {{qty}}',
   missingQty: '{{qty}} short',

@@ -24,7 +24,7 @@ export default {
   increase: '+ 增加',
   decrease: '− 減少',
   change: '增減數量',
-  newStock: '調整後庫存 {{stock}}',
+  newStock: '調整後庫存：{{stock}}',
   reason: '原因',
   reasonPlaceholder: '選擇下方原因，或自行輸入',
   adjustReasons: {

@@ -27,7 +27,9 @@ export function DocumentCard({ document, badge, children }) {
 
 /** A line of a posted document. Its product may be deleted, or belong to another store. */
 export function DocumentLineRow({ line, ...rowProps }) {
-  const product = useProduct(line.productId) ?? { name: line.name };
+  const sourceProduct = useProduct(line.productId);
+  const destinationProduct = useProduct(line.destinationProductId);
+  const product = sourceProduct ?? destinationProduct ?? { name: line.name };
   return <ListRow title={line.name} leading={<ProductAvatar product={product} />} {...rowProps} />;
 }
 

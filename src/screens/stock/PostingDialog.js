@@ -1,5 +1,6 @@
 import { Dialog } from '../../components/Dialog';
 import { useServices } from '../../context/ServicesContext';
+import { useCatalogActions } from '../../hooks/useCatalog';
 import { useToast } from '../../hooks/useToast';
 
 /** Confirms a write, runs `mutation` with `variables`, and stays open with the cause if it fails. */
@@ -13,6 +14,7 @@ export function PostingDialog({
 }) {
   const { haptics } = useServices();
   const toast = useToast();
+  const { refreshCatalog } = useCatalogActions();
 
   function closeDialog() {
     mutation.reset();
@@ -26,12 +28,18 @@ export function PostingDialog({
     onPosted?.(result);
   }
 
+  function handleError() {
+    haptics.playError();
+    // If the cause is a product that another phone deleted, this removes its line from the draft.
+    refreshCatalog();
+  }
+
   return (
     <Dialog
       loading={mutation.isPending}
       error={mutation.error}
       onConfirm={() =>
-        mutation.mutate(variables, { onSuccess: handleSuccess, onError: haptics.playError })
+        mutation.mutate(variables, { onSuccess: handleSuccess, onError: handleError })
       }
       onCancel={closeDialog}
       {...dialogProps}

@@ -8,13 +8,15 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatNumber } from '../../utils/formatNumber';
 
 const COMMON_REASONS = ['damaged', 'expired', 'lost', 'ownUse', 'found', 'correction'];
-const SIGN_PATTERN = /^\s*[-−－+＋]?/;
+const SIGN_PATTERN = /^\s*[-−－+＋]/;
 const MINUS_PATTERN = /^\s*[-−－]/;
 
-/** The number pad has no minus key, so the segments set the sign of the typed text. */
+/** The number pad has no minus key, so segments choose the sign. A typed sign works too. */
 export function StockChangeField({ control, stock }) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'delta' }).field;
+  const sign = MINUS_PATTERN.test(value) ? '−' : '+';
+  const unsignedText = value.replace(SIGN_PATTERN, '');
   const delta = parseWholeNumber(value);
 
   return (
@@ -22,16 +24,19 @@ export function StockChangeField({ control, stock }) {
       <SegmentedControl
         options={[
           { value: '+', label: t('stock.increase') },
-          { value: '-', label: t('stock.decrease') },
+          { value: '−', label: t('stock.decrease') },
         ]}
-        value={MINUS_PATTERN.test(value) ? '-' : '+'}
-        onChange={(sign) => onChange(value.replace(SIGN_PATTERN, sign))}
+        value={sign}
+        onChange={(newSign) => onChange(newSign + unsignedText)}
       />
       <FormTextField
         control={control}
         name="delta"
         label={t('stock.change')}
         hint={t('stock.newStock', { stock: formatNumber(stock + (delta ?? 0)) })}
+        prefix={sign}
+        value={unsignedText}
+        onChangeText={(text) => onChange(SIGN_PATTERN.test(text) ? text : sign + text)}
         placeholder="0"
         keyboardType="number-pad"
       />

@@ -16,7 +16,7 @@ import { usePagedList } from '../products/usePagedList';
 import { describeCost } from './describeCost';
 import { FilterChips } from './FilterChips';
 
-/** The tracked products under `children`. It opens on those that need restocking, if any. */
+/** The tracked products, opening on those to restock. A search hides `children`, above them. */
 export function StockLevelList({ onRefresh, onPressProduct, children }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -37,12 +37,12 @@ export function StockLevelList({ onRefresh, onPressProduct, children }) {
       onRefresh={onRefresh}
       header={
         <>
-          {children}
           <SearchField
             placeholder={t('products.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
           />
+          {searchText === '' && children}
           <FilterChips
             productsByFilter={productsByFilter}
             getLabel={(value) => t(`stock.filters.${value}`)}

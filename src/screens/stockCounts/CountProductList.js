@@ -45,22 +45,24 @@ export function CountProductList({ draft, onPressProduct }) {
       )}
       header={
         <>
-          <CountProgress
-            countedCount={draft.lines.length}
-            uncountedCount={productsByFilter.uncounted.length}
-          />
           <SearchField
             placeholder={t('products.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
           />
           {searchText === '' && (
-            <FilterChips
-              productsByFilter={productsByFilter}
-              getLabel={(value) => t(`stockCounts.filters.${value}`)}
-              value={filter}
-              onChange={setFilter}
-            />
+            <>
+              <CountProgress
+                countedCount={draft.lines.length}
+                uncountedCount={productsByFilter.uncounted.length}
+              />
+              <FilterChips
+                productsByFilter={productsByFilter}
+                getLabel={(value) => t(`stockCounts.filters.${value}`)}
+                value={filter}
+                onChange={setFilter}
+              />
+            </>
           )}
         </>
       }

@@ -81,12 +81,15 @@ function TransferCard({ transfer }) {
 
   return (
     <DocumentCard document={transfer} badge={<TransferStatusBadge status={transfer.status} />}>
-      <Column gap="xs">
-        <Text variant="heading">
-          {transfer.sourceStoreName} → {transfer.destinationStoreName}
+      <Column gap="none">
+        <Text color="textSecondary">
+          {t('stockTransfers.from', { store: transfer.sourceStoreName })}
+        </Text>
+        <Text variant="title">
+          {t('stockTransfers.to', { store: transfer.destinationStoreName })}
         </Text>
         <Text variant="small" color="textSecondary">
-          {t('stock.itemCount', { count: qty })} · {describeCost(t, { cost })}
+          {t('stock.itemCount', { count: qty })} · {describeCost(t, { cost: cost || null })}
         </Text>
         {transfer.closedAt !== null && (
           <Text variant="small" color="textSecondary">

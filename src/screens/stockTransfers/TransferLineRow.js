@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
-import { Text } from '../../components/Text';
 import { formatNumber } from '../../utils/formatNumber';
 import { DocumentLineRow } from '../stock/DocumentParts';
+import { FigureColumn } from '../stock/FigureColumn';
 
 /** Shows the quantity sent or, once `line.receivedQty` is set, the quantity that arrived. */
 export function TransferLineRow({ line, onPress }) {
@@ -17,15 +17,14 @@ export function TransferLineRow({ line, onPress }) {
         line.receivedQty !== null && t('stockTransfers.sentQty', { qty: formatNumber(line.qty) })
       }
       trailing={
-        <>
+        <FigureColumn figure={formatNumber(qty)}>
           {missingQty > 0 && (
             <Badge
               tone="error"
               label={t('stockTransfers.missingQty', { qty: formatNumber(missingQty) })}
             />
           )}
-          <Text variant="figure">{formatNumber(qty)}</Text>
-        </>
+        </FigureColumn>
       }
       chevron={Boolean(onPress)}
       onPress={onPress}

@@ -68,7 +68,7 @@ export function markPurchaseReversed(db, storeId, purchaseId, now) {
 export function listRestockProducts(db, storeId, { lowStockThreshold, salesSince, limit }) {
   return queryRows(
     db,
-    `SELECT id AS product_id, name, stock,
+    `SELECT id AS product_id, stock,
        (SELECT coalesce(-sum(delta), 0) FROM stock_moves
         WHERE product_id = products.id AND at >= $3 AND invoice_id IS NOT NULL) AS sold_qty,
        coalesce(

@@ -78,7 +78,6 @@ export async function listPurchaseSuggestions({ pool, clock }, { storeId }) {
   });
   return products.map((product) => ({
     productId: product.productId,
-    name: product.name,
     qty: suggestPurchaseQty(product, lowStockThreshold),
     unitCost: product.unitCost,
   }));

@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
-import { lockStore } from '../stores/queries.js';
+import { lockOwner } from '../stores/queries.js';
 import { findDocumentState, lockProducts } from './queries.js';
 
 /**
  * Posts a purchase, count or transfer at most once. For a new `id` it calls
  * `writeDocument(db, header)` in a transaction; `header` has the columns that the three share.
- * A repeated `id` changes nothing, and is refused if its `content` differs.
+ * A repeated `id` changes nothing, and is refused if its `content` differs. Numbers run across an
+ * owner's stores, so that a transfer has one unambiguous number in both of its stores.
  */
 export function postDocument({ pool, clock }, actor, { table, id, content }, writeDocument) {
   const { storeId, userId } = actor;
@@ -16,8 +17,8 @@ export function postDocument({ pool, clock }, actor, { table, id, content }, wri
     .digest('hex');
 
   return withTransaction(pool, async (db) => {
-    await lockStore(db, storeId);
-    const { postedContentHash, nextNumber } = await findDocumentState(db, table, storeId, id);
+    await lockOwner(db, userId);
+    const { postedContentHash, nextNumber } = await findDocumentState(db, table, userId, id);
     if (postedContentHash === contentHash) return;
     if (postedContentHash !== null) throw new ApiError('STOCK_DOCUMENT_ALREADY_POSTED');
     const postedAt = clock.now();

@@ -30,13 +30,14 @@ export function findAdjustment(db, productId, adjustmentId) {
 }
 
 /** @param {'purchases' | 'stock_counts' | 'stock_transfers'} table */
-export function findDocumentState(db, table, storeId, documentId) {
+export function findDocumentState(db, table, ownerId, documentId) {
   return queryRow(
     db,
     `SELECT
        (SELECT content_hash FROM ${table} WHERE id = $2) AS posted_content_hash,
-       (SELECT coalesce(max(number), 0) + 1 FROM ${table} WHERE store_id = $1) AS next_number`,
-    [storeId, documentId],
+       (SELECT coalesce(max(number), 0) + 1 FROM ${table}
+        WHERE store_id IN (SELECT id FROM stores WHERE owner_id = $1)) AS next_number`,
+    [ownerId, documentId],
   );
 }
 

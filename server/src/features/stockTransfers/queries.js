@@ -42,8 +42,13 @@ export function lockTransfer(db, storeId, transferId) {
 export function listTransferLines(db, transferId) {
   return queryRows(
     db,
-    `SELECT product_id, products.name, qty, received_qty, unit_cost
-     FROM stock_transfer_lines JOIN products ON products.id = product_id
+    `SELECT product_id, products.name, qty, received_qty, unit_cost,
+       linked.id AS destination_product_id
+     FROM stock_transfer_lines
+     JOIN stock_transfers ON stock_transfers.id = stock_transfer_id
+     JOIN products ON products.id = product_id
+     LEFT JOIN products AS linked ON linked.chain_product_id = products.chain_product_id
+       AND linked.store_id = destination_store_id AND linked.active
      WHERE stock_transfer_id = $1
      ORDER BY position`,
     [transferId],
