@@ -5,13 +5,13 @@ function createRejection(errorCode) {
 }
 
 function getRefusalCode({ messageType, uploadId, document }, acceptedUploadIds, allowNumberReuse) {
-  const { documentKey, prerequisiteKey } = document;
-  if (prerequisiteKey && !acceptedUploadIds.has(prerequisiteKey)) return 'E0202';
   if (messageType === 'E0402') return null;
-
+  const { documentKey, prerequisiteKey } = document;
   const uploadIds = acceptedUploadIds.get(documentKey) ?? [];
-  const isDuplicate = allowNumberReuse ? uploadIds.includes(uploadId) : uploadIds.length > 0;
-  return isDuplicate ? 'E0201' : null;
+  if (allowNumberReuse) return uploadIds.includes(uploadId) ? 'E0201' : null;
+
+  if (prerequisiteKey && !acceptedUploadIds.has(prerequisiteKey)) return 'E0202';
+  return uploadIds.length > 0 ? 'E0201' : null;
 }
 
 /**

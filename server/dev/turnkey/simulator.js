@@ -18,8 +18,8 @@ export const SIMULATOR_MODES = ['accept', 'reject', 'stall', 'down', 'loseRespon
 
 /**
  * Simulates Turnkey and the platform behind the real gateway. `databaseUrl` is the app's. With
- * `allowNumberReuse`, dev accounts can share example numbers, and only a second delivery of the
- * same upload is a duplicate.
+ * `allowNumberReuse`, documents are not looked up by number: dev accounts can share example numbers,
+ * demo invoices that were never sent can be voided, and only a repeated upload is a duplicate.
  */
 export async function createTurnkeySimulator({
   databaseUrl,
