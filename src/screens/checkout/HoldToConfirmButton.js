@@ -57,7 +57,7 @@ function useHoldGesture(onComplete) {
 }
 
 /** A screen reader cannot hold a button, so activating it opens a confirmation dialog instead. */
-export function HoldToConfirmButton({ dialogTitle, onConfirm }) {
+export function HoldToConfirmButton({ dialogTitle, hint, onConfirm }) {
   const { t } = useTranslation();
   const { fillStyle, startHold, cancelHold } = useHoldGesture(onConfirm);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -88,7 +88,7 @@ export function HoldToConfirmButton({ dialogTitle, onConfirm }) {
           {t('checkout.holdToConfirm')}
         </Text>
       </Pressable>
-      <FooterHint>{t('checkout.holdInstruction')}</FooterHint>
+      <FooterHint>{hint ?? t('checkout.holdInstruction')}</FooterHint>
       <Dialog
         visible={isDialogVisible}
         icon="receipt-outline"
