@@ -25,7 +25,7 @@ test('acceptance 7: scanning and voiding an invoice returns the stock to 10', as
   await getButton(page, 'Void').click();
   await getButton(page, 'Wrong items').click();
   await getButton(page, 'Void').click();
-  await confirmDialog(page, 'Void');
+  await confirmDialog(page, 'Void invoice');
 
   await expect(getButton(page, 'Reissue these items')).toBeVisible();
   expect(await owner.api.get(`/invoices/${invoice.id}`)).toMatchObject({
@@ -82,7 +82,7 @@ test('void and reissue gives the same sale a new invoice with a tax ID', async (
   await getButton(page, 'Void').click();
   await getButton(page, 'Add or fix tax ID').click();
   await getButton(page, 'Void and reissue').click();
-  await confirmDialog(page, 'Void');
+  await confirmDialog(page, 'Void invoice');
   await getButton(page, /^Next/).click();
   await getButton(page, 'Tax ID').click();
   await page.getByRole('textbox', { name: /tax ID/i }).fill('04595252');

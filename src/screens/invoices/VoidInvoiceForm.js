@@ -83,7 +83,7 @@ export function VoidInvoiceForm({ invoice, mutation }) {
         message={t(action === 'reissue' ? 'voids.reissueMessage' : 'voids.confirmMessage', {
           amount: formatMoney(invoice.total),
         })}
-        confirmLabel={t('invoices.void')}
+        confirmLabel={t('voids.title')}
         loading={mutation.isPending}
         error={mutation.error}
         onConfirm={form.handleSubmit(({ reason }) => mutation.mutate({ reason, isProofReturned }))}

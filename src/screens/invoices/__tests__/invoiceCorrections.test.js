@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
-import { advanceTime, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openMenuEntry,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { holdConfirmButton, openConfirmStep } from '../../checkout/__tests__/checkoutSteps';
 
 const DECEMBER_SALE_TIME = '2026-12-20T06:00:00Z';
 
@@ -36,6 +42,19 @@ test('a printed invoice cannot be voided until the paper is taken back', async (
   await user.press(screen.getByRole('checkbox'));
 
   expect(screen.getByRole('button', { name: 'Void' })).toBeEnabled();
+});
+
+test('voiding an invoice that is still queued sends the invoice first', async () => {
+  const { user, fakeApi } = await openConfirmStep();
+  fakeApi.refuse('POST /invoices', { status: 503, code: 'SERVICE_UNAVAILABLE' });
+  await holdConfirmButton(user);
+  await openMenuEntry(user, 'Home');
+  for (const name of [/^AB00000001/, 'Void', 'Wrong items', 'Void']) await pressButton(user, name);
+  fakeApi.clearFaults();
+
+  await pressButton(user, 'Void invoice');
+
+  expect(fakeApi.data.invoices).toMatchObject([{ number: 'AB00000001', status: 'voided' }]);
 });
 
 test('offline, the void form says that it needs a connection', async () => {
