@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { inviteCodeSchema, inviteSchema, normalizeEmail } from '../invite.js';
 
 const CODE = '3F9A07C2B41D88E05A6C';

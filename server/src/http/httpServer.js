@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+// Longer than a reverse proxy's idle timeout, so that it never reuses a connection we are closing.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Resolves to the listening server, or rejects if the address is unavailable. */
 export async function startHttpServer(app, { host, port }) {
-  const server = createServer(app).listen(port, host);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
   return server;
 }

@@ -9,7 +9,7 @@ export default {
   taxIdLockedHint: 'Locked, because the store has invoice numbers',
   taxType: 'Tax type',
   taxTypes: {
-    taxable: { label: 'Taxable 5%', hint: 'For most shops. Prices include the tax.' },
+    taxable: { label: 'Taxable 5%', hint: 'For most shops. Prices include tax.' },
     zero: { label: 'Zero-rated', hint: 'For exports, duty-free shops and bonded zones.' },
   },
   printer: 'Printer',
@@ -55,5 +55,5 @@ export default {
   joinMessage: 'An invite works only for the Google account that it was sent to.',
   joinConfirm: 'Join store',
   inviteCode: 'Invite code',
-  inviteCodeHint: 'Paste the code or the link from the email',
+  inviteCodeHint: "Paste the email's code or link",
 };

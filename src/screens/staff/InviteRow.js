@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Column } from '../../components/Column';
 import { Dialog } from '../../components/Dialog';
-import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useCancelInvite, useResendInvite } from '../../hooks/useStaff';
 import { useToast } from '../../hooks/useToast';
@@ -30,40 +31,38 @@ export function InviteRow({ invite }) {
   }
 
   return (
-    <>
-      <ListRow
-        title={invite.email}
-        subtitle={t(`staff.statuses.${invite.status}.detail`, {
-          date: formatDate(invite.expiresAt),
-        })}
-        trailing={
+    <Column style={styles.row}>
+      <Column gap="xs">
+        <Text variant="bodyStrong">{invite.email}</Text>
+        <Row gap="sm" wrap>
           <Badge
             tone={TONE_BY_STATUS[invite.status]}
             label={t(`staff.statuses.${invite.status}.label`)}
           />
-        }
-      />
-      <Column style={styles.actions}>
-        <ButtonRow>
-          <Button
-            compact
-            variant="neutral"
-            title={t('staff.cancelInvite')}
-            onPress={() => setIsConfirming(true)}
-          />
-          <Button
-            compact
-            variant="secondary"
-            title={t('staff.resend')}
-            loading={resendInvite.isPending}
-            onPress={handleResend}
-          />
-        </ButtonRow>
+          <Text variant="small" color="textSecondary">
+            {t(`staff.statuses.${invite.status}.detail`, { date: formatDate(invite.expiresAt) })}
+          </Text>
+        </Row>
       </Column>
+      <ButtonRow>
+        <Button
+          compact
+          variant="neutral"
+          title={t('staff.cancelInvite')}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          compact
+          variant="secondary"
+          title={t('staff.resend')}
+          loading={resendInvite.isPending}
+          onPress={handleResend}
+        />
+      </ButtonRow>
       {isConfirming && (
         <CancelInviteDialog invite={invite} onClose={() => setIsConfirming(false)} />
       )}
-    </>
+    </Column>
   );
 }
 
@@ -89,5 +88,5 @@ function CancelInviteDialog({ invite, onClose }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  actions: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.lg },
+  row: { padding: theme.spacing.lg },
 }));
