@@ -37,6 +37,15 @@ function printResult(seed, { confirmedSaleCount, eventCounts, violations }) {
   }
 }
 
+/** An interrupted run ends through its cleanup, which drops its databases. */
+function createInterruptSignal() {
+  const controller = new AbortController();
+  for (const name of ['SIGINT', 'SIGTERM']) {
+    process.on(name, () => controller.abort(new Error(`Interrupted by ${name}`)));
+  }
+  return controller.signal;
+}
+
 async function main() {
   let options;
   try {
@@ -51,9 +60,10 @@ async function main() {
   const { runSimulation } = await import('./runSimulation.js');
 
   const { firstSeed, seedCount, saleCount } = options;
+  const signal = createInterruptSignal();
   let hasViolation = false;
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {
-    const result = await runSimulation({ seed, saleCount });
+    const result = await runSimulation({ seed, saleCount, signal });
     printResult(seed, result);
     hasViolation ||= result.violations.length > 0;
   }

@@ -22,10 +22,11 @@ function getStartTime(saleCount) {
 }
 
 /** In each round, all phones and the backend act at the same time. */
-async function runRounds(context, phones, saleCount) {
+async function runRounds(context, phones, { saleCount, signal }) {
   const { confirmedSales, violations } = context.history;
   let idleRoundCount = 0;
   while (confirmedSales.size < saleCount && idleRoundCount < MAX_IDLE_ROUND_COUNT) {
+    signal.throwIfAborted();
     const previousSaleCount = confirmedSales.size;
     context.clock.advanceTime(ROUND_DURATION_MS);
     await Promise.all([
@@ -40,7 +41,7 @@ async function runRounds(context, phones, saleCount) {
 }
 
 /** Sells at least `saleCount` carts under the faults that `seed` chooses, and checks the result. */
-export async function runSimulation({ seed, saleCount }) {
+export async function runSimulation({ seed, saleCount, signal }) {
   const sampler = createSampler(seed);
   const history = createHistory();
   const clock = createManualClock(getStartTime(saleCount));
@@ -69,7 +70,7 @@ export async function runSimulation({ seed, saleCount }) {
     }
 
     hasFaults = true;
-    await runRounds(context, phones, saleCount);
+    await runRounds(context, phones, { saleCount, signal });
     hasFaults = false;
     await recoverFromFaults(context, phones);
     await closePeriods(context, phones);
