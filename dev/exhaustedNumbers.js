@@ -4,7 +4,15 @@ import { createRefusal } from './fakes/httpAdapter';
 const HIDDEN_KEY_PATTERN = /^(numbers|queue):/;
 
 const RESPONSE_REWRITERS = {
-  'get /number-availability': (availability) => ({ ...availability, periods: [] }),
+  'get /number-availability': (availability) => ({
+    ...availability,
+    periods: availability.periods.map(({ period }) => ({
+      period,
+      unreservedCount: 0,
+      deviceCount: 0,
+      otherDeviceCount: 0,
+    })),
+  }),
   'get /number-ranges': (ranges) =>
     ranges.map((range) => ({ ...range, next: range.end + 1, remaining: 0, unreservedCount: 0 })),
 };

@@ -17,16 +17,18 @@ function DevPanel({ devContext, onClose }) {
 
   return (
     <DevSheet title="Dev panel" onClose={onClose}>
-      {Object.entries(switches).map(([key, { label, isOn }]) => (
-        <DevRow
-          key={key}
-          role="switch"
-          aria-checked={isOn}
-          title={label}
-          trailing={<Icon name={isOn ? 'checkbox' : 'square-outline'} size={24} color="accent" />}
-          onPress={() => devContext.setSwitch(key, !isOn)}
-        />
-      ))}
+      {Object.entries(switches)
+        .sort()
+        .map(([key, { label, isOn }]) => (
+          <DevRow
+            key={key}
+            role="switch"
+            aria-checked={isOn}
+            title={label}
+            trailing={<Icon name={isOn ? 'checkbox' : 'square-outline'} size={24} color="accent" />}
+            onPress={() => devContext.setSwitch(key, !isOn)}
+          />
+        ))}
       {actions.map((action) => (
         <DevRow key={action.label} title={action.label} onPress={() => runAction(action)} />
       ))}
