@@ -27,17 +27,16 @@ export function useSaleReadiness() {
     numberBlocks,
     useShallow((state) => selectSaleReadiness(state, storeId, clock.now())),
   );
-  const { canSell } = readiness;
   const { mutate, isIdle, isPending } = useMutation({ mutationFn: numberSync.refreshNumbers });
 
   useEffect(() => numberSync.openCheckout(), [numberSync]);
   useEffect(() => {
     if (isOnline) mutate();
-  }, [mutate, storeId, isOnline, canSell]);
+  }, [mutate, storeId, isOnline]);
 
   return {
     ...readiness,
-    isChecking: !canSell && isOnline && (isIdle || isPending),
+    isChecking: !readiness.canSell && isOnline && (isIdle || isPending),
     recheck: () => mutate(),
   };
 }

@@ -9,7 +9,7 @@ export function describeEntry({ invoice, error }) {
 }
 
 /** Completes a queued invoice to the shape of a stored one, plus `isQueued` and `syncError`. */
-export function toQueuedInvoice(entry) {
+function toQueuedInvoice(entry) {
   const { invoice, status, error } = describeEntry(entry);
   return toPendingInvoice(invoice, { uploadState: status, isQueued: true, syncError: error });
 }
