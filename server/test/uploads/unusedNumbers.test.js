@@ -1,5 +1,5 @@
 import { formatInvoiceNumber } from '@palmtill/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { listUnusedSegments } from '../../src/features/unusedNumbers/segments.js';
 import { reportUnusedNumbers } from '../../src/features/unusedNumbers/service.js';

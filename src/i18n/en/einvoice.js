@@ -115,7 +115,7 @@ export default {
   deviceNumbers: {
     title: 'Numbers on this phone',
     hint: 'These work offline. Reserve more before a day without network.',
-    noneLeft: 'These work offline. The store has no more to reserve.',
+    noneLeft: 'Reserved numbers work offline. Add numbers to the store to reserve more.',
     reserve: 'Reserve {{size}} more',
   },
   devices: {

@@ -104,7 +104,7 @@ export default {
   deviceNumbers: {
     title: '本機保留號碼',
     hint: '離線時也能使用。要到沒有網路的地方營業前，可以先多保留一些。',
-    noneLeft: '離線時也能使用。本店已沒有可保留的號碼。',
+    noneLeft: '保留的號碼離線時也能使用。請先新增字軌號碼，才能再保留。',
     reserve: '再保留 {{size}} 號',
   },
   devices: {
