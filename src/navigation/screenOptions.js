@@ -13,6 +13,8 @@ const DEFAULT_OPTIONS = {
   headerShown: false,
   // Without a bounded height, FlashList renders every row.
   cardStyle: FILL_STYLE,
+  // A detached screen has no size, which has the same effect.
+  detachPreviousScreen: false,
   transitionSpec: { open: TIMING, close: TIMING },
 };
 
