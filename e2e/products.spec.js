@@ -72,19 +72,6 @@ test('a swiped product is deleted after a confirmation', async ({ page, owner })
   await expect(getText(page, 'No products yet')).toBeVisible();
 });
 
-test('a category can be moved up', async ({ page, owner }) => {
-  await createTea(owner.api);
-  await owner.api.post('/categories', { id: randomUUID(), name: 'Snacks' });
-  await openProducts(page, owner);
-
-  await chooseCatalogAction(page, /^Edit categories/);
-  await getButton(page, 'Move Snacks up').click();
-
-  await expect
-    .poll(() => owner.api.get('/categories'))
-    .toMatchObject([{ name: 'Snacks' }, { name: 'Drinks' }]);
-});
-
 test('a photo is resized, stored and shown in the list', async ({ page, owner }) => {
   await createTea(owner.api);
   await openProducts(page, owner);

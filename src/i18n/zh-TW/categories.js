@@ -9,7 +9,7 @@ export default {
   name: '分類名稱',
   choose: '請選擇分類',
   namePlaceholder: '例如：飲料',
-  orderHint: '結帳時會依這個順序顯示分類。點選分類可重新命名或刪除。',
+  orderHint: '結帳時依此順序顯示，點選分類可改名或刪除。',
   moveUp: '將「{{name}}」上移',
   moveDown: '將「{{name}}」下移',
   emptyTitle: '還沒有分類',

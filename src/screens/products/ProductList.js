@@ -11,7 +11,7 @@ import { StockAdjustDialog } from '../stock/StockAdjustDialog';
 import { DeleteProductDialog } from './DeleteProductDialog';
 import { NoMatchingProducts } from './NoMatchingProducts';
 import { ProductDetailsSheet } from './ProductDetailsSheet';
-import { ProductRow } from './ProductRow';
+import { DeletableProductRow, ProductRow } from './ProductRow';
 import { usePagedList } from './usePagedList';
 
 /** `products` with stock filters, and what a member can do with each. */
@@ -29,7 +29,8 @@ export function ProductList({ products, searchText }) {
     const openDialog = (type) => setDialog({ type, product });
     if (!isOwner) return <ProductRow product={product} onPress={() => openDialog('details')} />;
     return (
-      <ProductRow
+      <DeletableProductRow
+        key={product.id}
         product={product}
         onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
         onAdjustStock={() => openDialog('adjust')}

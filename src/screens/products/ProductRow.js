@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from '../../components/Column';
@@ -9,15 +10,32 @@ import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { ProductAvatar } from './ProductAvatar';
 import { StockBadge } from './StockBadge';
 
-/** Without `onAdjustStock` and `onDelete` the row is read-only. */
-export function ProductRow({ product, onPress, onAdjustStock, onDelete }) {
+/** In a `List`, give it the product's `key`, so that a recycled row does not stay open. */
+export function DeletableProductRow({ onDelete, ...rowProps }) {
+  const { t } = useTranslation();
+  // Releasing a swipe must not count as a press on the row.
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  return (
+    <SwipeToDelete
+      label={t('products.deleteItem', { name: rowProps.product.name })}
+      onDelete={onDelete}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      <ProductRow {...rowProps} disabled={isSwiped} />
+    </SwipeToDelete>
+  );
+}
+
+export function ProductRow({ product, disabled, onPress, onAdjustStock }) {
   const { t } = useTranslation();
   const { name } = product;
   const stock = formatNumber(product.stock);
 
-  const row = (
+  return (
     <Row gap="none" align="stretch">
-      <Touchable onPress={onPress} style={styles.summary}>
+      <Touchable disabled={disabled} onPress={onPress} style={styles.summary}>
         <ProductAvatar product={product} />
         <Column flex gap="none">
           <Text variant="bodyStrong" numberOfLines={2}>
@@ -35,21 +53,17 @@ export function ProductRow({ product, onPress, onAdjustStock, onDelete }) {
             name,
             stock,
           })}
+          disabled={disabled}
           onPress={onAdjustStock ?? onPress}
           style={styles.stock}
         >
           <StockBadge product={product} />
-          <Text variant="figureLarge">{stock}</Text>
+          <Text variant="figureLarge" align="right" style={styles.figure}>
+            {stock}
+          </Text>
         </Touchable>
       )}
     </Row>
-  );
-
-  if (!onDelete) return row;
-  return (
-    <SwipeToDelete key={product.id} label={t('products.deleteItem', { name })} onDelete={onDelete}>
-      {row}
-    </SwipeToDelete>
   );
 }
 
@@ -63,11 +77,17 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: theme.spacing.lg,
     paddingRight: theme.spacing.sm,
   },
+  // Two digits wide, so that the badges of most rows line up.
+  figure: { minWidth: theme.spacing.xxl },
   stock: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: theme.spacing.md,
+    // Where both do not fit, the badge moves under the figure.
+    flexWrap: 'wrap-reverse',
+    alignContent: 'center',
+    columnGap: theme.spacing.sm,
+    maxWidth: '40%',
     minWidth: theme.sizes.touchTarget + theme.spacing.lg,
     paddingRight: theme.spacing.lg,
   },

@@ -27,5 +27,13 @@ export function ProductSearchBar({ value, onChangeText }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  field: { paddingTop: theme.spacing.lg, paddingHorizontal: theme.spacing.xl },
+  // Overlaps the list's top padding, so that scrolled rows keep a gap to the field.
+  field: {
+    zIndex: 1,
+    marginBottom: -theme.spacing.md,
+    paddingTop: theme.spacing.lg,
+    paddingBottom: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.xl,
+    backgroundColor: theme.colors.screen,
+  },
 }));

@@ -35,11 +35,7 @@ export function ProductsScreen({ navigation }) {
         title={t('categories.add')}
         onPress={() => setSheetName('category')}
       />
-      <Button
-        icon="add"
-        title={t('products.addProduct')}
-        onPress={() => navigation.navigate('ProductForm')}
-      />
+      <Button title={t('products.addProduct')} onPress={() => navigation.navigate('ProductForm')} />
     </ButtonRow>
   );
 

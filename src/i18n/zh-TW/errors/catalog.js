@@ -14,7 +14,7 @@ export default {
   CHAIN_CODE_IN_USE: '尚未儲存：{{storeName}}的「{{name}}」已使用這個條碼或貨號。',
   PRODUCT_NOT_FOUND: '這項商品已被刪除。',
   PRODUCT_LIMIT_REACHED: '每家店最多 30,000 項商品，請先刪除不再販售的商品。',
-  COPY_TARGET_INVALID: '請選擇你名下的其他店家。',
+  COPY_TARGET_INVALID: '請選擇你名下的其他商店。',
   PHOTO_INVALID: '無法使用這張照片，請換一張。',
   PHOTO_NOT_FOUND: '找不到這張照片，請重新選擇。',
   IMPORT_ROW_REPEATED: '與第 {{rowNumber}} 列重複，每項商品只能有一列。',

@@ -76,6 +76,37 @@ describe('product list', () => {
   });
 });
 
+describe('categories', () => {
+  async function openCategories() {
+    const fakeApi = createStockedApi();
+    fakeApi.addCategory({ name: 'Snacks' });
+    const app = await openProducts(fakeApi);
+    await pressButton(app.user, 'More actions');
+    await pressButton(app.user, /Edit categories/);
+    return app;
+  }
+
+  test('a category moved up is listed first', async () => {
+    const { user } = await openCategories();
+
+    await pressButton(user, 'Move Snacks up');
+
+    expect(screen.getAllByText(/^(Drinks|Snacks)$/)[0]).toHaveTextContent('Snacks');
+  });
+
+  test('deleting a category moves its products to the chosen one', async () => {
+    const { user } = await openCategories();
+
+    await pressButton(user, /^Drinks/);
+    await pressButton(user, 'Delete category');
+    await user.press(screen.getByRole('radio', { name: 'Snacks' }));
+    await pressButton(user, 'Delete');
+
+    expect(screen.getByRole('button', { name: /^Snacks/ })).toHaveTextContent(/3 products/);
+    expect(screen.queryByText('Drinks')).toBeNull();
+  });
+});
+
 describe('product form', () => {
   test('saving sends only the changed fields', async () => {
     const { user, fakeApi } = await openTeaForm();
