@@ -18,7 +18,7 @@ function DevPanel({ devContext, onClose }) {
   return (
     <DevSheet title="Dev panel" onClose={onClose}>
       {Object.entries(switches)
-        .sort()
+        .sort(([, left], [, right]) => left.label.localeCompare(right.label))
         .map(([key, { label, isOn }]) => (
           <DevRow
             key={key}

@@ -20,7 +20,10 @@ export function getField(scope, name) {
 
 /** Finds text on the focused screen; the stack keeps the screens below it mounted. */
 export function getText(scope, text) {
-  return scope.getByText(text, { exact: true }).filter({ visible: true });
+  return scope
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .and(scope.locator(':not([aria-hidden="true"] *)'));
 }
 
 /** Opens the app and signs in with a row of the dev account chooser, such as "Demo owner". */

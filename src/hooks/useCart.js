@@ -51,6 +51,11 @@ export function useLastInvoice() {
   return useStore(useServices().cartStore, (state) => state.lastInvoices[storeId]);
 }
 
+/** Counts the sales since the app started. */
+export function useSaleCount() {
+  return useStore(useServices().cartStore, (state) => state.saleCount);
+}
+
 export function useCartEvaluation(cart) {
   const { t } = useTranslation();
   const { taxType } = useActiveStore();

@@ -62,6 +62,7 @@ export function createCartStore({ records, random, clock }) {
     return {
       records: {},
       lastInvoices: {},
+      saleCount: 0,
 
       async loadCarts() {
         set({ records: await cartStorage.loadRecords() });
@@ -107,6 +108,7 @@ export function createCartStore({ records, random, clock }) {
           .slice(0, SOLD_PRODUCT_HISTORY_LENGTH);
         setRecord(invoice.storeId, { ...record, soldProductIds });
         setLastInvoice(invoice.storeId, invoice);
+        set({ saleCount: get().saleCount + 1 });
       },
     };
   });

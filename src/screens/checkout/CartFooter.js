@@ -8,10 +8,12 @@ import { evaluateCartLines } from '../../state/evaluateCart';
 import { formatMoney } from '../../utils/formatNumber';
 import { FooterHint } from './FooterHint';
 import { FrequentProductChips } from './FrequentProductChips';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export function CartFooter({ cart, isBlocked }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   // On a small phone, the whole footer and the keyboard would cover the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -23,13 +25,13 @@ export function CartFooter({ cart, isBlocked }) {
           <ButtonRow>
             <Button
               variant="secondary"
-              icon="barcode-outline"
+              icon={!isNarrow && 'barcode-outline'}
               title={t('common.scan')}
               onPress={() => navigation.navigate('CheckoutScanner')}
             />
             <Button
               variant="secondary"
-              icon="grid-outline"
+              icon={!isNarrow && 'grid-outline'}
               title={t('checkout.pickProducts')}
               onPress={() => navigation.navigate('CheckoutPicker')}
             />

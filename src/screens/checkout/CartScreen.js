@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useServices } from '../../context/ServicesContext';
-import { useCart, useLastInvoice } from '../../hooks/useCart';
+import { useCart, useLastInvoice, useSaleCount } from '../../hooks/useCart';
 import { useSaleReadiness } from '../../hooks/useNumbers';
 import { useCurrentShift } from '../../hooks/useShifts';
 import { isCartEmpty } from '../../state/cart';
@@ -18,10 +18,20 @@ import { SuspendedCartsBanner } from './SuspendedCartsBanner';
 import { UnlistedSaleCard } from './UnlistedSaleCard';
 
 export function CartScreen() {
+  const readiness = useSaleReadiness();
+  const saleCount = useSaleCount();
+  useScreenAwake();
+  // Loads the open shift now, so that Step 3 has it without waiting for the network.
+  useCurrentShift();
+
+  // The key resets the scroll positions after a sale, so that its change due is in view.
+  return <CartStep key={saleCount} readiness={readiness} />;
+}
+
+function CartStep({ readiness }) {
   const { t } = useTranslation();
   const cart = useCart();
   const lastInvoice = useLastInvoice();
-  const readiness = useSaleReadiness();
   const [openOverlay, setOpenOverlay] = useState(null);
   const [editedLine, setEditedLine] = useState(null);
   const [isUnlistedOpen, setIsUnlistedOpen] = useState(cart.unlistedAmount !== '');
@@ -29,9 +39,6 @@ export function CartScreen() {
   const isBlocked = !readiness.canSell && !readiness.isChecking;
   const showsEditor = !(isBlocked && isEmpty);
   const closeOverlay = () => setOpenOverlay(null);
-  useScreenAwake();
-  // Loads the open shift now, so that Step 3 has it without waiting for the network.
-  useCurrentShift();
 
   const actions = [
     {

@@ -8,9 +8,10 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { formatMoney } from '../../utils/formatNumber';
 import { ProductAvatar } from '../products/ProductAvatar';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 // When less is left beside the stepper, the stepper moves to a line of its own.
-const DESCRIPTION_MIN_WIDTH = 160;
+const DESCRIPTION_MIN_WIDTH = 124;
 
 /** A line of a cart or a stock document. `onQuantityChange(0)` means that it was removed. */
 export function LineRow({
@@ -24,6 +25,7 @@ export function LineRow({
   onPress,
 }) {
   const { haptics } = useServices();
+  const isNarrow = useIsNarrowScreen();
   const Description = onPress ? Touchable : View;
   const hasAmount = typeof amount === 'number';
 
@@ -35,7 +37,7 @@ export function LineRow({
   return (
     <Row gap="sm" justify="flex-end" wrap style={styles.row}>
       <Description onPress={onPress} style={styles.description}>
-        <ProductAvatar product={product ?? { name }} />
+        {!isNarrow && <ProductAvatar product={product ?? { name }} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}

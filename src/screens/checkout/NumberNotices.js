@@ -16,7 +16,10 @@ export function BlockedNotice({ readiness, fillsScreen }) {
 
   const action =
     needsNumbers && isOwner
-      ? { label: t('checkout.addNumbers'), onPress: () => navigation.navigate('EInvoice') }
+      ? {
+          label: t(fillsScreen ? 'checkout.addNumbers' : 'common.add'),
+          onPress: () => navigation.navigate('EInvoice'),
+        }
       : { label: t('common.retry'), onPress: readiness.recheck };
 
   return (

@@ -43,6 +43,7 @@ export function UnlistedSaleCard({ cart, isOpen, onToggle }) {
             label={t('checkout.totalAmount')}
             prefix="$"
             placeholder="0"
+            autoFocus={cart.unlistedAmount === ''}
             {...fieldProps}
           />
         </Row>
