@@ -6,11 +6,16 @@ import { Touchable } from './Touchable';
 
 const MAX_CHIP_WIDTH = 240;
 
-export function Chip({ label, icon, selected, ...touchableProps }) {
+/** A `compact` chip has little padding, for a `ChipRow` that stretches it. */
+export function Chip({ label, icon, selected, compact = false, ...touchableProps }) {
   const color = selected ? 'onSolid' : 'textOnFill';
 
   return (
-    <Touchable aria-selected={selected} style={styles.chip(Boolean(selected))} {...touchableProps}>
+    <Touchable
+      aria-selected={selected}
+      style={styles.chip(Boolean(selected), compact)}
+      {...touchableProps}
+    >
       {Boolean(icon) && <Icon name={icon} size={sizes.iconSmall} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -20,14 +25,14 @@ export function Chip({ label, icon, selected, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  chip: (selected) => ({
+  chip: (selected, compact) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.xs,
     maxWidth: MAX_CHIP_WIDTH,
     minHeight: theme.sizes.touchTarget,
-    paddingHorizontal: theme.spacing.lg,
+    paddingHorizontal: compact ? theme.spacing.xs : theme.spacing.lg,
     borderRadius: theme.radius.pill,
     backgroundColor: selected ? theme.colors.primary : theme.colors.fill,
   }),
