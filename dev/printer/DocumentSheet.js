@@ -3,6 +3,8 @@ import { DevRow } from '../panel/DevRow';
 import { DevSheet } from '../panel/DevSheet';
 
 const FRAME_STYLE = { alignSelf: 'center', width: '57mm', height: 440, background: 'white' };
+const PAGE_SEPARATOR_STYLE =
+  '<style>section { padding-bottom: 6mm; border-bottom: 3mm solid lightgray; }</style>';
 
 /** Previews the HTML that a phone would turn into a PDF. It needs a browser. */
 export function DocumentSheet({ title, html, onClose }) {
@@ -13,7 +15,7 @@ export function DocumentSheet({ title, html, onClose }) {
       <iframe
         ref={frameRef}
         title={title}
-        srcDoc={html}
+        srcDoc={html + PAGE_SEPARATOR_STYLE}
         sandbox="allow-modals allow-same-origin"
         style={FRAME_STYLE}
       />

@@ -65,6 +65,7 @@ export function interpretEscPos(bytes, charset) {
     'ESC E': () => updateStyle({ isBold: readByte() === 1 }),
     'ESC J': () => feedPaper(readByte()),
     'ESC a': () => updateStyle({ isCentered: readByte() === 1 }),
+    'FS !': readByte,
     'FS &': () => {},
     'GS !': readCharacterSize,
     'GS V': cutPaper,

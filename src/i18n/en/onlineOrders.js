@@ -6,14 +6,14 @@ export default {
   invoicedOfOrders: 'Invoiced / orders',
   guide: {
     shopee: 'Shopee',
-    shopeeHint: 'Use the order export from Seller Center as it is',
+    shopeeHint: 'Export your orders in Seller Center',
     template: 'Any other shop',
     templateHint: 'Fill in our template, one row per item',
     templateFileName: 'Order template.xlsx',
   },
   password: {
     title: 'This file has a password',
-    message: 'It is used once to open the file, and is not saved.',
+    message: 'It only opens this file and is not saved.',
     label: 'File password',
     open: 'Open',
   },
@@ -37,7 +37,7 @@ export default {
     needsCorrection: 'To void or refund',
     faulty: 'Faulty',
     skipped: 'Skipped',
-    invoiced: 'Already invoiced',
+    invoiced: 'Invoiced',
   },
   sumTerms: {
     itemsTotal: '{{amount}}\u00a0items',
@@ -80,6 +80,8 @@ export default {
     noStockChange: 'Invoiced without a stock change',
     link: 'Link',
     linked: 'Linked',
+    linkedCount_one: '{{count}} item is linked to a product',
+    linkedCount_other: '{{count, number}} items are linked to products',
     noProduct: 'No stock change',
     instructions:
       'Link an item to one of your products once, and every later order lowers its stock.',
@@ -90,6 +92,8 @@ export default {
   addNumbers: 'Add invoice numbers',
   issueTitle_one: 'Issue {{count}} invoice for {{total}}?',
   issueTitle_other: 'Issue {{count, number}} invoices for {{total}}?',
+  holdHint_one: 'Hold for 1 second to issue {{count}} invoice',
+  holdHint_other: 'Hold for 1 second to issue {{count, number}} invoices',
   issuing: 'Issuing invoices',
   issued_one: '{{count}} invoice issued',
   issued_other: '{{count, number}} invoices issued',

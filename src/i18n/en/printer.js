@@ -48,7 +48,8 @@ export default {
     pair: 'Pair a printer',
     check: 'Check the printer',
     pairHint: '58 mm Bluetooth receipt printer',
-    useSystem: 'Use another printer',
+    checkHint: 'Reconnect it, or pair another one',
+    useSystem: 'Use a Wi-Fi printer',
     useSystemHint: "Through your phone's print dialog",
   },
   qrKey: {

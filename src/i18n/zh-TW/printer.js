@@ -47,7 +47,8 @@ export default {
     pair: '配對印表機',
     check: '檢查印表機',
     pairHint: '58 mm 藍牙感熱式印表機',
-    useSystem: '使用其他印表機',
+    checkHint: '重新連線，或配對另一台',
+    useSystem: '使用 Wi-Fi 印表機',
     useSystemHint: '透過手機內建的列印功能',
   },
   qrKey: {

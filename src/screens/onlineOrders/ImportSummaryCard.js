@@ -1,6 +1,7 @@
 import { sumBy } from '@palmtill/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
@@ -35,7 +36,7 @@ function ReadySummaryCard({ orders, collectsShipping }) {
   const [isEditingShipping, setIsEditingShipping] = useState(false);
 
   return (
-    <Card gap="sm">
+    <Card gap="xs" style={styles.readyCard}>
       <HeroAmount
         label={t('onlineOrders.readyOrders', { count: orders.length })}
         amount={sumBy(orders, (order) => order.total)}
@@ -62,3 +63,7 @@ function ReadySummaryCard({ orders, collectsShipping }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  readyCard: { paddingBottom: theme.spacing.xs },
+}));

@@ -48,6 +48,7 @@ export function IssueFooter({
           count: orderKeys.length,
           total: formatMoney(total),
         })}
+        hint={t('onlineOrders.holdHint', { count: orderKeys.length })}
         onConfirm={() => issuing.mutate({ orderKeys, collectsShipping })}
       />
     </>

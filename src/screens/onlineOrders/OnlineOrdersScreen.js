@@ -66,10 +66,9 @@ function RecentImports({ orderImports, onOpen }) {
       <ListCard>
         {orderImports.map((orderImport) => (
           <ListRow
-            chevron
             key={orderImport.id}
-            title={orderImport.fileName}
-            subtitle={formatDateTime(orderImport.createdAt)}
+            title={formatDateTime(orderImport.createdAt)}
+            subtitle={orderImport.fileName}
             trailing={
               <Badge
                 tone={orderImport.invoicedCount > 0 ? 'success' : 'neutral'}

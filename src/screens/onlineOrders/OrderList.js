@@ -10,6 +10,8 @@ import { OrderRow } from './OrderRow';
 import { OrderSheet } from './OrderSheet';
 import { groupOrdersByStatus } from './orderGroups';
 
+const ATTENTION_STATUSES = ['needsCorrection', 'faulty'];
+
 export function OrderList({ orderImport, selectedStatus, onSelectStatus }) {
   const { t } = useTranslation();
   const [openOrder, setOpenOrder] = useState(null);
@@ -26,6 +28,7 @@ export function OrderList({ orderImport, selectedStatus, onSelectStatus }) {
           <Chip
             key={status}
             label={`${t(`onlineOrders.statuses.${status}`)} ${formatNumber(groups[status].length)}`}
+            icon={ATTENTION_STATUSES.includes(status) ? 'alert-circle' : undefined}
             selected={status === activeStatus}
             onPress={() => onSelectStatus(status)}
           />

@@ -29,7 +29,7 @@ export function PrintFailureSheet({ run: { request, error }, onStartRun, onClose
             chevron
             icon="bluetooth-outline"
             title={t(isUnpaired ? 'printer.failure.pair' : 'printer.failure.check')}
-            subtitle={t('printer.failure.pairHint')}
+            subtitle={t(isUnpaired ? 'printer.failure.pairHint' : 'printer.failure.checkHint')}
             onPress={openPrinterScreen}
           />
           <ListRow

@@ -21,7 +21,7 @@ export function PrintPrompt({ prompt: { run, startRun, closeRun } }) {
       />
     );
   }
-  if (run?.status === 'running' && run.request.jobs.length > 1) {
+  if (run?.status === 'running' && hasProgress(run)) {
     return <PrintProgressDialog run={run} onStop={closeRun} />;
   }
   if (run?.error?.code === 'QR_KEY_MISSING') {
@@ -31,4 +31,9 @@ export function PrintPrompt({ prompt: { run, startRun, closeRun } }) {
     return <PrintFailureSheet run={run} onStartRun={startRun} onClose={closeRun} />;
   }
   return null;
+}
+
+/** A single job has no progress, and a rendered document can no longer be stopped. */
+function hasProgress({ request: { jobs }, doneCount }) {
+  return jobs.length > 1 && doneCount < jobs.length;
 }

@@ -6,6 +6,7 @@ const GS = 0x1d;
 
 const ALIGNMENT_CODES = { left: 0, center: 1 };
 const SIZE_CODES = { normal: 0x00, tall: 0x01, large: 0x11 };
+const CHINESE_SIZE_CODES = { normal: 0x00, tall: 0x08, large: 0x0c };
 
 export const RASTER_ROW_BYTES = PAPER_WIDTH_DOTS / 8;
 
@@ -19,9 +20,9 @@ export function setAlignment(align) {
   return [ESC, 0x61, ALIGNMENT_CODES[align]];
 }
 
-/** `GS !` */
+/** `FS !` for the Chinese font, then `GS !`. */
 export function setSize(size) {
-  return [GS, 0x21, SIZE_CODES[size]];
+  return [FS, 0x21, CHINESE_SIZE_CODES[size], GS, 0x21, SIZE_CODES[size]];
 }
 
 /** `ESC E` */

@@ -27,7 +27,7 @@ const STYLES = `
   section + section { break-before: page; }
   p { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere; break-inside: avoid; }
   hr { margin: 1.9mm 0; border: 0; border-top: 0.2mm dashed #000; }
-  svg { display: block; width: 100%; shape-rendering: crispEdges; }
+  svg { display: block; width: 100%; }
   .center { text-align: center; }
   .bold { font-weight: 700; }
   .tall { font-size: 5.6mm; letter-spacing: -0.35mm; line-height: ${2 * LINE_HEIGHT_MM}mm; }

@@ -4,11 +4,11 @@ import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { issueSales } from '../invoices/serverIssuing.js';
 import { countUnreservedNumbers } from '../numbers/issuing.js';
-import { lockStore } from '../stores/queries.js';
+import { findStore } from '../stores/queries.js';
 import { calculateOrderAmounts, classifyNewOrder } from './classifyOrder.js';
 import { requireImport } from './importService.js';
 import { loadItemMatcher } from './linkService.js';
-import { insertOrderInvoices, listUninvoicedOrders } from './orderQueries.js';
+import { insertOrderInvoices, listUninvoicedOrders, lockOrderIssuing } from './orderQueries.js';
 
 // Bounds the time for which a request locks products that checkout also sells.
 const BATCH_ORDER_COUNT = 200;
@@ -60,8 +60,7 @@ async function assertEnoughNumbers(db, storeId, period, requiredCount) {
 export function issueOrderBatch({ pool, clock }, actor, { importId, orderKeys, collectsShipping }) {
   const { storeId, userId } = actor;
   return withTransaction(pool, async (db) => {
-    // Serializes the store's batches, so that each one sees the invoices of the one before.
-    const store = await lockStore(db, storeId);
+    await lockOrderIssuing(db, storeId);
     await requireImport(db, storeId, importId);
     const selection = { importId, orderKeys, limit: BATCH_ORDER_COUNT };
     const { orders, totalCount } = await listUninvoicedOrders(db, storeId, selection);
@@ -69,6 +68,7 @@ export function issueOrderBatch({ pool, clock }, actor, { importId, orderKeys, c
 
     const now = clock.now();
     await assertEnoughNumbers(db, storeId, getPeriod(now), totalCount);
+    const store = await findStore(db, storeId);
     const matchItem = await loadItemMatcher(db, storeId);
     const carts = orders.map((order) => buildCart(order, { collectsShipping, matchItem }));
     const sales = carts.map((cart) => ({ cart, issuedAt: now, userId }));

@@ -49,3 +49,9 @@ export function insertOrderInvoices(db, storeId, orders, invoices) {
     [storeId, orders.map((order) => order.orderKey), invoices.map((invoice) => invoice.id)],
   );
 }
+
+/** Serializes a store's batches, so that each one sees the invoices of the one before. */
+export function lockOrderIssuing(db, storeId) {
+  const sql = `SELECT pg_advisory_xact_lock(hashtextextended('order_issuing:' || $1, 0))`;
+  return executeStatement(db, sql, [storeId]);
+}

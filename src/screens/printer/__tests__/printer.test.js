@@ -2,8 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import { createVirtualBluetooth } from '../../../../dev/printer/virtualBluetooth';
 import { advanceTime, pressButton, renderApp } from '../../../../dev/testing/renderApp';
-import { readPaper } from '../../../services/printing/__tests__/printerSupport';
+import {
+  createPairedPrinter,
+  readPaper,
+} from '../../../services/printing/__tests__/printerSupport';
 import { QR_KEY } from '../../../services/printing/__tests__/support';
+import {
+  createShopApi,
+  holdConfirmButton,
+  openConfirmStep,
+} from '../../checkout/__tests__/checkoutSteps';
 
 async function openInvoice({ role, qrKey = QR_KEY, conditions = {} } = {}) {
   const fakeApi = createFakeApi({ role, store: { qrKey } });
@@ -82,5 +90,29 @@ describe('sharing a PDF', () => {
     await pressButton(user, 'Share PDF');
 
     expect(screen.getByText(/^Ask the owner to enter the QR code key/)).toBeOnTheScreen();
+  });
+});
+
+describe('a sale with a paired printer', () => {
+  async function sellTea({ qrKey }) {
+    const { storage, bluetooth } = await createPairedPrinter();
+    const fakeApi = createShopApi({ store: { qrKey } });
+    const { user } = await openConfirmStep({ fakeApi, services: { storage, bluetooth } });
+    await holdConfirmButton(user);
+    return { paper: readPaper(bluetooth), invoice: fakeApi.data.invoices[0] };
+  }
+
+  test('prints the proof and syncs its print count', async () => {
+    const { paper, invoice } = await sellTea({ qrKey: QR_KEY });
+
+    expect(paper[0]).toContain('AB-00000001');
+    expect(invoice.printCount).toBe(1);
+  });
+
+  test('but no QR key is issued unprinted, with the cause', async () => {
+    const { invoice } = await sellTea({ qrKey: null });
+
+    expect(screen.getByText('Print later · The store has no QR code key yet.')).toBeOnTheScreen();
+    expect(invoice.printCount).toBe(0);
   });
 });
