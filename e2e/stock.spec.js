@@ -51,7 +51,7 @@ test('a scanned purchase from a new supplier raises stock and the average cost',
   await getField(page, 'Quantity').fill('10');
   await getField(page, 'Unit cost').fill('40');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Receive · 10 items/).click();
+  await getButton(page, 'Receive $400').click();
   await getButton(page, 'Confirm').click();
 
   await expect(getText(page, 'Purchase #1')).toBeVisible();
@@ -81,7 +81,7 @@ test('a count that is resumed after a restart keeps the sale made meanwhile', as
   await openStockEntry(page, /^Stock counts/);
   await getButton(page, 'Resume count').click();
   await getButton(page, 'Review').click();
-  await expect(getText(page, 'Expected 10, counted 9')).toBeVisible();
+  await expect(getText(page, 'Counted 9, was 10')).toBeVisible();
   await getButton(page, 'Post count').click();
   await getButton(page, 'Confirm').click();
 

@@ -28,7 +28,7 @@ export default {
   shortage_other: '{{count, number}} items short',
   surplus_one: '{{count, number}} item over',
   surplus_other: '{{count, number}} items over',
-  lineQuantities: 'Expected {{expected}}, counted {{counted}}',
+  lineQuantities: 'Counted {{counted}}, was {{expected}}',
   uncounted_one: "{{count, number}} product wasn't counted and keeps its stock.",
   uncounted_other: "{{count, number}} products weren't counted and keep their stock.",
   countAsZero: 'Count as 0',

@@ -5,7 +5,7 @@ export default {
   resume: '繼續進貨',
   emptyTitle: '還沒有進貨紀錄',
   emptyMessage: '記錄每次到貨，庫存與成本就會自動更新。',
-  receiveItems_other: '入庫 · {{count, number}} 件',
+  receive: '入庫',
   confirmTitle_other: '要將 {{count, number}} 件商品入庫嗎？',
   confirmMessage: '商品的平均成本會一併更新。',
   posted: '進貨已入庫',

@@ -21,7 +21,7 @@ export default {
   sent: '商品已調出',
   receive: '點收',
   receiveTransfer: '點收調撥',
-  receiveHint: '請核對到貨數量，如有短少，點一下商品修改。',
+  receiveHint: '請核對到貨數量。如有短少，點一下該商品即可修改實收數量。',
   receivedQty: '實收數量',
   sentQty: '調出 {{qty}}',
   missingQty: '短少 {{qty}}',

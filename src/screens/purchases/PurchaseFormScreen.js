@@ -33,7 +33,7 @@ export function PurchaseFormScreen({ navigation }) {
       <AddProductButtons kind="purchase" />
       {qty > 0 && (
         <Button
-          title={t('purchases.receiveItems', { count: qty })}
+          title={t('purchases.receive')}
           detail={formatMoney(cost)}
           onPress={reviewPurchase}
         />
@@ -42,7 +42,12 @@ export function PurchaseFormScreen({ navigation }) {
   );
 
   return (
-    <DraftScreen draft={draft} title={t('purchases.new')} footer={footer}>
+    <DraftScreen
+      draft={draft}
+      title={t('purchases.new')}
+      subtitle={qty > 0 && t('stock.itemCount', { count: qty })}
+      footer={footer}
+    >
       <DraftLineList
         draft={draft}
         header={

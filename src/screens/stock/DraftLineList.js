@@ -53,15 +53,17 @@ export function AddProductButtons({ kind }) {
   return (
     <ButtonRow>
       <Button
+        compact
         variant="secondary"
         icon="barcode-outline"
         title={t('common.scan')}
         onPress={() => navigation.navigate('StockScanner', { kind })}
       />
       <Button
+        compact
         variant="secondary"
         icon="grid-outline"
-        title={t('stock.pickProducts')}
+        title={t('checkout.pickProducts')}
         onPress={() => navigation.navigate('StockPicker', { kind })}
       />
     </ButtonRow>

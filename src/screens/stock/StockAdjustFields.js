@@ -7,7 +7,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatNumber } from '../../utils/formatNumber';
 
-const COMMON_REASONS = ['damaged', 'expired', 'lost', 'ownUse', 'found', 'correction'];
+const COMMON_REASONS = ['damaged', 'expired', 'lost', 'ownUse', 'correction'];
 const SIGN_PATTERN = /^\s*[-−－+＋]/;
 const MINUS_PATTERN = /^\s*[-−－]/;
 
@@ -57,7 +57,7 @@ export function AdjustReasonField({ control }) {
         label={t('stock.reason')}
         placeholder={t('stock.reasonPlaceholder')}
       />
-      <ChipRow mode="fill">
+      <ChipRow mode="wrap">
         {labels.map((label) => (
           <Chip
             key={label}

@@ -18,7 +18,7 @@ export function StockPickerScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={t('stock.pickProducts')}
+      title={t('checkout.pickProducts')}
       scroll={false}
       overlay={<DraftSummaryBar draft={draft} />}
     >

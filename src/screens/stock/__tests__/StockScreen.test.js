@@ -72,7 +72,7 @@ describe('purchase draft', () => {
 
     await pressButton(user, 'Restock 1 product');
 
-    expect(screen.getByRole('button', { name: 'Receive · 12 items' })).toHaveTextContent(/\$300/);
+    expect(screen.getByRole('button', { name: 'Receive' })).toHaveTextContent(/\$300/);
   });
 
   test('its lines survive a restart', async () => {
@@ -84,7 +84,7 @@ describe('purchase draft', () => {
     await openMenuEntry(user, /^Stock/);
     await pressButton(user, 'New purchase');
 
-    expect(screen.getByText('Receive · 1 item')).toBeOnTheScreen();
+    expect(screen.getByText('$20 each')).toBeOnTheScreen();
   });
 
   test('a line without a cost asks for it instead of confirming', async () => {
