@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { spacing } from '../styles/tokens';
 import { CardSegment } from './CardSegment';
 import { Column } from './Column';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 // FlashList is a third-party view, so it takes plain style objects.
@@ -39,6 +40,7 @@ export function List({
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={empty || null}
+      CellRendererComponent={ListCell}
       contentContainerStyle={CONTENT_STYLE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
