@@ -8,6 +8,7 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 const ISO_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]*|N\/A|NULL)$/i;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:DIV\/0|NULL|NUM|REF|VALUE)!)$/;
+const TOTAL_LABEL_PATTERN = /^(?:合計|總計|小計|(?:grand |sub)?total)[:：]?$/i;
 
 const TRUE_WORDS = ['是', '有', 'y', 'yes', 'true', '1', 'v', '✓'];
 const FALSE_WORDS = ['否', '無', 'n', 'no', 'false', '0'];
@@ -56,4 +57,17 @@ export function parseTextCell(text) {
   if (FORMULA_ERROR_PATTERN.test(text)) return { errorCode: 'CELL_FORMULA_ERROR' };
   if (ISO_TIMESTAMP_PATTERN.test(text)) return { errorCode: 'CELL_CONVERTED_TO_DATE' };
   return { value: text || null };
+}
+
+/** Parses `text` with `parseCell`, then checks a value that is not blank with the zod `schema`. */
+export function parseField(text, [parseCell, schema]) {
+  const cell = parseCell(text);
+  if (cell.errorCode || cell.value === null) return cell;
+  const { data, error } = schema.safeParse(cell.value);
+  return error ? { errorCode: error.issues[0].message } : { value: data };
+}
+
+/** Whether `text` is the label of a row that sums other rows. */
+export function isTotalLabel(text) {
+  return TOTAL_LABEL_PATTERN.test(text);
 }

@@ -5,15 +5,16 @@ import {
 } from '@palmtill/domain';
 import { z } from 'zod';
 import {
+  isTotalLabel,
   parseBooleanCell,
   parseCodeCell,
+  parseField,
   parseIntegerCell,
   parseTextCell,
 } from '../../tables/cells.js';
 
 const MAX_QUOTED_CELL_LENGTH = 60;
 const MAX_STOCK_MAGNITUDE = 999_999_999;
-const TOTAL_LABEL_PATTERN = /^(?:合計|總計|小計|(?:grand |sub)?total)[:：]?$/i;
 
 const stockSchema = createWholeNumberSchema({
   min: -MAX_STOCK_MAGNITUDE,
@@ -37,15 +38,8 @@ function truncateCell(text) {
   return text.slice(0, MAX_QUOTED_CELL_LENGTH).toWellFormed();
 }
 
-function parseField(text, [parseCell, schema]) {
-  const cell = parseCell(text);
-  if (cell.errorCode || cell.value === null) return cell;
-  const { data, error } = schema.safeParse(cell.value);
-  return error ? { errorCode: error.issues[0].message } : { value: data };
-}
-
 function isTotalRow({ name, categoryName }) {
-  return TOTAL_LABEL_PATTERN.test(name) && !categoryName;
+  return isTotalLabel(name) && !categoryName;
 }
 
 function parseCells(cells) {

@@ -86,12 +86,13 @@ describe('categories', () => {
     return app;
   }
 
-  test('a category moved up is listed first', async () => {
+  test('a category moved up becomes the first', async () => {
     const { user } = await openCategories();
 
     await pressButton(user, 'Move Snacks up');
 
-    expect(screen.getAllByText(/^(Drinks|Snacks)$/)[0]).toHaveTextContent('Snacks');
+    expect(screen.getByRole('button', { name: 'Move Snacks up' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Move Drinks up' })).toBeEnabled();
   });
 
   test('deleting a category moves its products to the chosen one', async () => {
