@@ -1,5 +1,5 @@
 import { fetchInviteLink, inviteCashier, submitStoreSetup } from './support/accounts';
-import { chooseAccount, getButton, getText, openMenuEntry, signIn } from './support/app';
+import { chooseAccount, getButton, getField, getText, openMenuEntry, signIn } from './support/app';
 import { createOwner } from './support/arrange';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -43,7 +43,7 @@ test('an invite sent over SMTP is accepted by pasting its link', async ({ page, 
   await openMenuEntry(page, 'Settings');
   await getButton(page, /^Staff/).click();
   await getButton(page, 'Invite a cashier').click();
-  await page.getByRole('textbox', { name: 'Google account email' }).fill(invitee.email);
+  await getField(page, 'Google account email').fill(invitee.email);
   await getButton(page, 'Send invite').click();
   await expect(getText(page, 'Sent')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -54,9 +54,7 @@ test('an invite sent over SMTP is accepted by pasting its link', async ({ page, 
   await signIn(page, invitee);
   await openMenuEntry(page, /Switch store/);
   await getButton(page, 'Join a store').click();
-  await page
-    .getByRole('textbox', { name: 'Invite code' })
-    .fill(await fetchInviteLink(invitee.email));
+  await getField(page, 'Invite code').fill(await fetchInviteLink(invitee.email));
   await getButton(page, 'Join store').click();
 
   await expect(getHeading(page, 'Night Market')).toBeVisible();
@@ -72,6 +70,14 @@ test("the invite page links into the app with the mail's code", async ({ page, o
     'href',
     `palmtill://join?code=${link.slice(-20)}`,
   );
+});
+
+test("an invite's deep link opens Join a store with its code", async ({ page, owner }) => {
+  await signIn(page, owner.account);
+
+  await page.goto('/join?code=3F9A07C2B41D88E05A6C');
+
+  await expect(getField(page, 'Invite code')).toHaveValue('3F9A07C2B41D88E05A6C');
 });
 
 test("Google's callback page links into the app with its fragment", async ({ page }) => {

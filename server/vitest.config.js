@@ -7,7 +7,7 @@ export default defineConfig({
     server: { deps: { inline: ['@palmtill/domain'] } },
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/globalSetup.js',
-    // Each file has its own database, so a worker need not reload the modules for every file.
+    // Each file builds its own app and clears the database, so it need not reload the modules.
     isolate: false,
     restoreMocks: true,
     testTimeout: 30_000,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from './api';
-import { getButton } from './app';
+import { getButton, getField } from './app';
 
 function createEmail() {
   return `cashier-${randomUUID().slice(0, 8)}@example.com`;
@@ -18,7 +18,7 @@ export async function fetchInviteLink(email) {
 }
 
 export async function submitStoreSetup(page, name) {
-  await page.getByRole('textbox', { name: 'Store name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Business tax ID' }).fill('12345675');
+  await getField(page, 'Store name').fill(name);
+  await getField(page, 'Business tax ID').fill('12345675');
   await getButton(page, 'Create store').click();
 }

@@ -1,4 +1,5 @@
 import { queryRows } from '../../src/db/query.js';
+import { clearDatabase, combineStatements } from '../support/database.js';
 
 function listTables(pool) {
   return queryRows(
@@ -7,14 +8,9 @@ function listTables(pool) {
      FROM information_schema.columns
      JOIN information_schema.tables USING (table_schema, table_name)
      WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
+       AND table_name <> 'migrations'
      GROUP BY table_name`,
   );
-}
-
-/** Foreign keys are checked at the end of a statement, so the order of its parts does not matter. */
-function combineStatements(statements) {
-  const parts = statements.map((statement, index) => `part_${index} AS (${statement})`);
-  return `WITH ${parts.join(', ')} SELECT`;
 }
 
 /** Returns functions that read and restore the whole database, as `[{ tableName, text }]`. */
@@ -25,7 +21,6 @@ export async function createSnapshotTool(pool) {
       ({ name }) => `SELECT '${name}' AS table_name, record::text AS text FROM ${name} AS record`,
     )
     .join(' UNION ALL ');
-  const deleteSql = combineStatements(tables.map(({ name }) => `DELETE FROM ${name}`));
   const insertSql = combineStatements(
     tables.map(
       ({ name, columnList }, index) =>
@@ -41,7 +36,7 @@ export async function createSnapshotTool(pool) {
       const rowTexts = tables.map(({ name }) =>
         rows.filter((row) => row.tableName === name).map((row) => row.text),
       );
-      await queryRows(pool, deleteSql);
+      await clearDatabase(pool);
       await queryRows(pool, insertSql, rowTexts);
     },
   };

@@ -12,15 +12,26 @@ export async function createTestDatabase() {
   return getDatabaseUrl(databaseName);
 }
 
-export async function listTableNames(pool) {
-  const rows = await queryRows(
-    pool,
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
-  );
-  return rows.map((row) => row.tablename);
+let workerDatabaseUrl;
+
+/** Returns the database that this worker's test files use in turn. One per file is far slower. */
+export async function getWorkerDatabaseUrl() {
+  workerDatabaseUrl ??= await createTestDatabase();
+  return workerDatabaseUrl;
+}
+
+/** Foreign keys are checked at the end of a statement, so the order of its parts does not matter. */
+export function combineStatements(statements) {
+  const parts = statements.map((statement, index) => `part_${index} AS (${statement})`);
+  return `WITH ${parts.join(', ')} SELECT`;
 }
 
 export async function clearDatabase(pool) {
-  const tableNames = await listTableNames(pool);
-  await pool.query(`TRUNCATE ${tableNames.join(', ')}`);
+  const tables = await queryRows(
+    pool,
+    `SELECT tablename AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'migrations'
+     ORDER BY name`,
+  );
+  await queryRows(pool, combineStatements(tables.map(({ name }) => `DELETE FROM ${name}`)));
 }

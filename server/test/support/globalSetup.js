@@ -8,7 +8,7 @@ async function dropDatabasesWithPrefix(prefix) {
   for (const { datname } of rows) await dropDatabase(getDatabaseUrl(datname));
 }
 
-/** Migrates one template database per run. Test files copy it, and the teardown drops them all. */
+/** Migrates one template database per run. Workers copy it, and the teardown drops them all. */
 export default async function setup(project) {
   const templateName = `palmtill_test_${randomBytes(4).toString('hex')}`;
   const teardown = () => dropDatabasesWithPrefix(templateName);
