@@ -1,5 +1,5 @@
 import { sumBy } from '@palmtill/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { queryRows } from '../../src/db/query.js';
 import { addStore } from '../factories/accounts.js';
