@@ -61,10 +61,10 @@ function allocateGroupTotals(group) {
   const discountedAmounts = allocateAmount(group.total, getLineAmounts(group));
   const taxAmounts = allocateAmount(group.taxAmount, discountedAmounts);
   return group.lines.map((line, index) => ({
-    ...line,
     taxType: group.taxType,
     discountedAmount: discountedAmounts[index],
     taxAmount: taxAmounts[index],
+    ...line,
   }));
 }
 

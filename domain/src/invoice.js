@@ -62,12 +62,12 @@ export function buildInvoice(cart, context) {
 /** Completes a result of `buildInvoice` with the state of an invoice that was just issued. */
 export function toPendingInvoice(newInvoice, overrides) {
   return {
-    ...newInvoice,
     printCount: 0,
     status: 'issued',
     uploadState: 'pending',
     voidRecord: null,
     allowances: [],
+    ...newInvoice,
     ...overrides,
   };
 }

@@ -27,7 +27,7 @@ export function groupLinesByTaxType({ lines, discount, taxType: invoiceTaxType }
   return groups.map((group, index) => {
     const total = subtotals[index] - discounts[index];
     const taxAmount = group.taxType === 'taxable' ? calculateIncludedTax(total) : 0;
-    return { ...group, subtotal: subtotals[index], discount: discounts[index], taxAmount, total };
+    return { subtotal: subtotals[index], discount: discounts[index], taxAmount, total, ...group };
   });
 }
 

@@ -20,11 +20,11 @@ function assertValidInvoice(actor, invoice) {
 
 function toInvoiceRow(invoice) {
   const period = getPeriod(invoice.issuedAt);
-  return { ...invoice, lines: undefined, period, contentHash: hashInvoice(invoice) };
+  return { period, contentHash: hashInvoice(invoice), ...invoice, lines: undefined };
 }
 
 function toLineRows(invoice) {
-  return getDiscountedLines(invoice).map((line) => ({ ...line, invoiceId: invoice.id }));
+  return getDiscountedLines(invoice).map((line) => ({ invoiceId: invoice.id, ...line }));
 }
 
 async function assertAlreadyStored(db, storeId, invoices) {
@@ -50,7 +50,7 @@ function toUpload({ id, issuedAt }) {
 
 function toStockMoves({ id, lines, userId, issuedAt }) {
   const move = { reason: 'sale', userId, at: issuedAt, invoiceId: id };
-  return lines.map(({ productId, qty }) => ({ ...move, productId, delta: -qty }));
+  return lines.map(({ productId, qty }) => ({ productId, delta: -qty, ...move }));
 }
 
 /**
