@@ -12,7 +12,7 @@ import {
   taxIdSchema,
 } from '@palmtill/domain';
 import { z } from 'zod';
-import { parseCodeCell, parseIntegerCell, parseTextCell } from '../../tables/cells.js';
+import { parseCodeCell, parseField, parseIntegerCell, parseTextCell } from '../../tables/cells.js';
 
 const MAX_TEXT_LENGTH = 300;
 
@@ -54,13 +54,6 @@ function restoreLeadingZero(taxId) {
 /** Returns the start of an invalid cell in a form that can be stored and shown. */
 function quoteCell(text) {
   return collapseWhitespace(text).slice(0, MAX_ORDER_NUMBER_LENGTH).toWellFormed();
-}
-
-function parseField(text, [parseCell, schema]) {
-  const cell = parseCell(text);
-  if (cell.errorCode || cell.value === null) return cell;
-  const { data, error } = schema.safeParse(cell.value);
-  return error ? { errorCode: error.issues[0].message } : { value: data };
 }
 
 function findItemFault({ name, sku, barcode, qty, returnedQty, unitPrice, promotionPrice }) {

@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '@palmtill/domain';
 import { ApiError } from '../../errors/ApiError.js';
+import { isTotalLabel } from '../../tables/cells.js';
 import { readSheets } from '../../tables/readSheets.js';
 import { extractTable, hasColumns } from '../../tables/readTable.js';
 import { buildOrder } from './buildOrder.js';
@@ -7,7 +8,6 @@ import { SHOPEE_COLUMNS, SHOPEE_SIGNATURE_COLUMNS, TEMPLATE_COLUMNS } from './co
 import { parseOrderRow } from './parseOrderRow.js';
 
 const MAX_ORDER_COUNT = 5000;
-const TOTAL_LABEL_PATTERN = /^(?:合計|總計|小計|(?:grand |sub)?total)[:：]?$/i;
 
 /** Returns the key that an order number keeps when a spreadsheet saves the file again. */
 function getOrderKey(orderNumber) {
@@ -16,7 +16,7 @@ function getOrderKey(orderNumber) {
 
 /** False for a row of totals, which identifies neither an order nor an item. */
 function isItemRow({ values: { orderNumber, name, sku, barcode } }) {
-  return [orderNumber, name, sku, barcode].some((text) => text && !TOTAL_LABEL_PATTERN.test(text));
+  return [orderNumber, name, sku, barcode].some((text) => text && !isTotalLabel(text));
 }
 
 // A row whose order is unknown refuses the file, since any order could be missing that item.
