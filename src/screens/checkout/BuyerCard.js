@@ -33,6 +33,7 @@ export function BuyerCard({ cart, errorCodes }) {
         {BUYER_FIELDS.map((field) => (
           <Chip
             key={field}
+            compact
             label={t(`checkout.buyerFields.${field}.chip`)}
             selected={isEnabled(field)}
             onPress={() => setBuyerFieldEnabled(field, !isEnabled(field))}

@@ -51,6 +51,7 @@ function CashFields({ cart, total, cashReceived, errorCodes }) {
         {[total, ...listCashSuggestions(total)].map((amount) => (
           <Chip
             key={amount}
+            compact
             label={amount === total ? t('checkout.exactCash') : formatMoney(amount)}
             selected={amount === cashReceived}
             onPress={() => setFields({ cashReceived: formatMoney(amount) })}
