@@ -1,4 +1,4 @@
-/** A code counts again only after the camera has not detected it for this long. */
+/** A code counts again after this long out of view. expo-camera can stay silent for 500 ms. */
 export const SCAN_DEBOUNCE_MS = 1000;
 
 /** Reduces the camera's per-frame detections to one scan each time a code comes into view. */
