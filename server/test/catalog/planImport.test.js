@@ -1,5 +1,5 @@
 import { PRODUCT_DEFAULTS } from '@palmtill/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { isErrorCode } from '../../src/errors/ApiError.js';
 import { getImportColumns } from '../../src/features/productFiles/columns.js';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { importProducts } from '../../src/features/productFiles/importService.js';
 import { addStore, createOwner } from '../factories/accounts.js';
 import {
   createTestProduct,
@@ -141,8 +142,9 @@ describe('import', () => {
       'ALTER TABLE product_imports ADD CONSTRAINT fault CHECK (false) NOT VALID',
     );
     onTestFinished(() => server.pool.query('ALTER TABLE product_imports DROP CONSTRAINT fault'));
+    const input = { id: randomUUID(), content: Buffer.from(MIXED_FILE), language: 'en' };
 
-    await importProductFile(owner, MIXED_FILE);
+    await expect(importProducts(server.dependencies, owner.actor, input)).rejects.toThrow('fault');
 
     expect(await fetchProducts(owner)).toMatchObject([{ name: 'Tea', price: 50 }]);
   });

@@ -1,5 +1,5 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ApiError } from '../../src/errors/ApiError.js';
 import { readTable } from '../../src/tables/readTable.js';
