@@ -10,7 +10,7 @@ import {
   listMessageTypes,
   postInvoice,
 } from '../factories/invoices.js';
-import { readStock } from '../factories/stock.js';
+import { postCount, readStock, takeCount } from '../factories/stock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -146,4 +146,15 @@ test("a line that names another store's product leaves that product alone", asyn
 
   expect((await fetchInvoice(seller, invoice)).lines[0].productId).toBeNull();
   expect(await readStock(server, otherSeller.tea)).toBe(10);
+});
+
+test('a refused sale that precedes a stock count leaves the counted stock', async () => {
+  const seller = await createSeller(server);
+  const invoice = buildTestInvoice(server, seller, { number: 'AB00000051' });
+  await postCount(server, seller, takeCount(server, seller.tea, 9));
+
+  const response = await postInvoice(seller, invoice);
+
+  expect(response.body.code).toBe('NUMBER_NOT_RESERVED');
+  expect(await readStock(server, seller.tea)).toBe(9);
 });

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { getDiscountedLines, getInvoiceErrorCode, getPeriod } from '@palmtill/domain';
+import { waitForPipeline } from '../../db/pipeline.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { applyStockMoves } from '../stock/ledger.js';
 import { enqueueUploads } from '../uploads/queries.js';
@@ -71,9 +72,11 @@ export async function storeInvoices(db, actor, invoices, now, claimNumber) {
   const newInvoiceIds = newInvoices.map((invoice) => invoice.id);
 
   // Rows that more sales share are updated later, so their locks are held for less time.
-  await enqueueUploads(db, storeId, newInvoices.map(toUpload));
-  for (const invoice of newInvoices) await claimNumber?.(invoice);
-  await applyStockMoves(db, { storeId, now }, newInvoices.flatMap(toStockMoves));
-  await addSalesToRollups(db, newInvoiceIds);
+  await waitForPipeline([
+    enqueueUploads(db, storeId, newInvoices.map(toUpload)),
+    ...newInvoices.map((invoice) => claimNumber?.(invoice)),
+    applyStockMoves(db, { storeId, now }, newInvoices.flatMap(toStockMoves)),
+    addSalesToRollups(db, newInvoiceIds),
+  ]);
   return newInvoiceIds;
 }
