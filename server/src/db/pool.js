@@ -18,6 +18,8 @@ export function createPool(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeOverrides(),
+    // Statements that are started together go out without waiting for each other's results.
+    pipeline: true,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients only,
   // so each client needs a listener for the time it is checked out.

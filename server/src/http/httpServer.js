@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createMessageClasses } from './messageClasses.js';
 
 // Longer than a reverse proxy's idle timeout, so that it never reuses a connection we are closing.
 const KEEP_ALIVE_TIMEOUT_MS = 130_000;
@@ -8,7 +9,8 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Resolves to the listening server, or rejects if the address is unavailable. */
 export async function startHttpServer(app, { host, port }) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
+  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(app) };
+  const server = createServer(options, app).listen(port, host);
   await once(server, 'listening');
   return server;
 }

@@ -37,7 +37,7 @@ describe('Settings', () => {
   test('the void permission is saved when it is switched on', async () => {
     const { fakeApi } = await openSettings();
 
-    fireEvent(screen.getByRole('switch', { name: 'Cashiers can void' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Cashiers can void'), 'valueChange', true);
     await advanceTime();
 
     expect(fakeApi.data.stores).toMatchObject([{ cashierCanVoid: true }]);
@@ -47,10 +47,12 @@ describe('Settings', () => {
     const { fakeApi } = await openSettings();
     fakeApi.refuse('PATCH /stores/current', { status: 503, code: 'SERVICE_UNAVAILABLE' });
 
-    fireEvent(screen.getByRole('switch', { name: 'Cashiers can void' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Cashiers can void'), 'valueChange', true);
     await advanceTime();
 
-    expect(screen.getByRole('switch', { name: 'Cashiers can void' })).not.toBeChecked();
+    // The native switch's prop is `value` on iOS and `on` on Android.
+    const { value, on } = screen.getByLabelText('Cashiers can void').props;
+    expect(value ?? on).toBe(false);
     expect(
       screen.getByText('The server is unavailable. Please try again shortly.'),
     ).toBeOnTheScreen();
