@@ -1,6 +1,7 @@
 export default {
   items: 'Items',
   returnAll: 'Return everything',
+  showMore: 'Show more items',
   lineLimits: '{{allowableQty}} of {{qty}} returnable · up to {{amount}}',
   returned: 'Returned',
   returnedFor: 'Returned quantity of {{name}}',

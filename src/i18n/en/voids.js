@@ -3,8 +3,8 @@ export default {
   reason: 'Reason',
   reasonPlaceholder: 'Type or choose',
   reasons: {
-    saleCancelled: 'Sale cancelled',
-    goodsReturned: 'Goods returned',
+    saleCancelled: 'Cancelled',
+    goodsReturned: 'Returned',
     wrongItems: 'Wrong items',
     wrongAmount: 'Wrong amount',
     wrongTaxId: 'Add or fix tax ID',

@@ -1,6 +1,7 @@
 export default {
   items: '品項',
   returnAll: '全部退貨',
+  showMore: '顯示更多品項',
   lineLimits: '共 {{qty}} 件，可退 {{allowableQty}} 件 · 最多 {{amount}}',
   returned: '退貨數量',
   returnedFor: '{{name}}的退貨數量',

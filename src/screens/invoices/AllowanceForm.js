@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import { ValueRow } from '../../components/ValueRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../hooks/useToast';
 import { formatMoney } from '../../utils/formatNumber';
-import { AllowanceLineEditor } from './AllowanceLineEditor';
+import { AllowanceLineList } from './AllowanceLineList';
 import { AllowanceLines } from './AllowanceLines';
 import { FooterHint } from './FooterHint';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
@@ -61,18 +58,11 @@ export function AllowanceForm({ invoice, mutation }) {
   return (
     <Screen title={t('invoices.allowance')} footer={footer}>
       <InvoiceSummaryCard invoice={invoice} />
-      <Row wrap gap="none" justify="space-between">
-        <Text role="heading" variant="heading">
-          {t('allowances.items')}
-        </Text>
-        <TextButton title={t('allowances.returnAll')} onPress={selectAllLines} />
-      </Row>
-      {allowableLines.map((line, index) => (
-        <AllowanceLineEditor key={line.id} control={form.control} index={index} line={line} />
-      ))}
-      <Text variant="small" color="textSecondary" align="center">
-        {t('allowances.priceReductionHint')}
-      </Text>
+      <AllowanceLineList
+        control={form.control}
+        lines={allowableLines}
+        onSelectAll={selectAllLines}
+      />
       <Dialog
         visible={isConfirming && !mutation.isSuccess}
         icon="return-down-back-outline"

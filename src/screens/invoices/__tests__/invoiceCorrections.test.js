@@ -123,3 +123,12 @@ test('confirming an allowance again after a lost response refunds once', async (
   expect(screen.getByText('Allowance of $45 issued')).toBeOnTheScreen();
   expect(invoice.allowances).toHaveLength(1);
 });
+
+test('"Return everything" includes the lines that are not shown yet', async () => {
+  const lines = new Array(26).fill({ name: 'Tea', qty: 1, unitPrice: 10 });
+  const { user } = await openForm('Allowance', { invoiceFields: { lines } });
+
+  await pressButton(user, 'Return everything');
+
+  expect(screen.getByRole('button', { name: /^Issue allowance/ })).toHaveTextContent(/\$260$/);
+});
