@@ -32,7 +32,7 @@ export function Button({
     <Touchable
       aria-busy={loading}
       disabled={disabled || loading}
-      style={styles.button(background, compact)}
+      style={styles.button(background, compact, Boolean(detail))}
       {...touchableProps}
     >
       {loading && <Spinner color={foreground} />}
@@ -55,14 +55,14 @@ export function Button({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  button: (background, compact) => ({
+  button: (background, compact, hasDetail) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.sm,
     minHeight: compact ? theme.sizes.touchTarget : theme.sizes.button,
     paddingVertical: theme.spacing.xs,
-    paddingHorizontal: theme.spacing.lg,
+    paddingHorizontal: compact || hasDetail ? theme.spacing.lg : theme.spacing.md,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors[background] ?? theme.tones[background].tint,
   }),

@@ -9,7 +9,7 @@ export function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
       {buttons.map((button) => (
-        <View key={button.key} style={styles.cell(buttons.length)}>
+        <View key={button.key} style={[styles.cell, buttons.length === 2 && styles.pairCell]}>
           {button}
         </View>
       ))}
@@ -17,12 +17,9 @@ export function ButtonRow({ children }) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
-  // The minimum width makes a pair equally wide, unless one title needs more.
-  cell: (buttonCount) => ({
-    flexGrow: 1,
-    minWidth: buttonCount === 2 ? '38%' : 0,
-    maxWidth: '100%',
-  }),
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  // A pair is equally wide, except on a narrow screen, where that would make it wrap.
+  pairCell: { minWidth: runtime.screen.width < theme.sizes.regularScreenWidth ? '35%' : '47%' },
 }));

@@ -15,6 +15,7 @@ export const sizes = {
   header: 56,
   iconCircle: 60,
   iconCircleLarge: 76,
+  regularScreenWidth: 375,
   dialogMaxWidth: 400,
 };
 

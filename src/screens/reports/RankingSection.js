@@ -23,17 +23,21 @@ export function RankingSection({ title, detail, entries }) {
             <Text variant="figure" color="textSecondary" align="center" style={styles.rank}>
               {index + 1}
             </Text>
-            <Column gap="xs" flex>
+            <Column gap="none" flex>
               <Row gap="sm">
                 <Text numberOfLines={2} style={styles.name}>
                   {name}
                 </Text>
-                <Text variant="caption" color="textSecondary">
-                  {note}
-                </Text>
                 <Text variant="figure">{formatMoney(salesTotal)}</Text>
               </Row>
-              <ProgressBar value={salesTotal / largestTotal} />
+              <Row gap="sm">
+                <Column flex>
+                  <ProgressBar value={salesTotal / largestTotal} />
+                </Column>
+                <Text variant="caption" color="textSecondary" align="right" style={styles.note}>
+                  {note}
+                </Text>
+              </Row>
             </Column>
           </Row>
         ))}
@@ -43,7 +47,12 @@ export function RankingSection({ title, detail, entries }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { padding: theme.spacing.md, paddingRight: theme.spacing.lg },
+  row: {
+    paddingVertical: theme.spacing.sm,
+    paddingLeft: theme.spacing.md,
+    paddingRight: theme.spacing.lg,
+  },
   rank: { minWidth: theme.spacing.xxl },
   name: { flex: 1 },
+  note: { minWidth: theme.sizes.touchTarget },
 }));

@@ -36,7 +36,7 @@ export function ReportsScreen() {
     <Screen
       leading="menu"
       title={t('menu.Reports')}
-      subtitle={`${scopeNames[scope]} · ${formatDateRange(range)}`}
+      subtitle={`${formatDateRange(range)} · ${scopeNames[scope]}`}
       actions={[
         {
           icon: 'share-outline',
