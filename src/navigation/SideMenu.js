@@ -11,6 +11,7 @@ import { Text } from '../components/Text';
 import { useLowStockCount } from '../hooks/useLowStockCount';
 import { SignOutDialog } from '../screens/auth/SignOutDialog';
 import { StoreSwitcher } from '../screens/stores/StoreSwitcher';
+import { DisplayMenuItem } from './DisplayMenuItem';
 import { MENU_GROUPS } from './menuEntries';
 import { MenuItem } from './MenuItem';
 
@@ -75,6 +76,7 @@ export function SideMenu({ navigation }) {
           ))}
         </ScrollView>
         <MenuDivider />
+        {!routeNames.includes('Settings') && <DisplayMenuItem />}
         <MenuItem
           icon="log-out"
           label={t('menu.signOut')}

@@ -9,6 +9,7 @@ export default {
   EInvoice: 'E-invoice Management',
   Reports: 'Reports',
   Settings: 'Settings',
+  display: 'Language and display',
   signOut: 'Sign out',
   close: 'Close menu',
   lowStock: '{{count}} low',

@@ -9,6 +9,7 @@ export default {
   EInvoice: '電子發票管理',
   Reports: '營業報表',
   Settings: '設定',
+  display: '語言與外觀',
   signOut: '登出',
   close: '關閉選單',
   lowStock: '{{count}} 項偏低',
