@@ -14,7 +14,9 @@ export function FormTextField({ control, name, ...fieldProps }) {
     <TextField
       ref={ref}
       value={value ?? ''}
-      error={error && t([`errors.${error.message}`, 'common.invalidValue'])}
+      error={
+        error && t([`errors.${error.message}`, 'common.invalidValue'], { replace: error.details })
+      }
       onChangeText={onChange}
       onBlur={onBlur}
       {...fieldProps}
