@@ -37,3 +37,12 @@ CREATE TABLE number_blocks (
 
 CREATE INDEX number_blocks_range ON number_blocks (range_id, start_number);
 CREATE INDEX number_blocks_device ON number_blocks (device_id, start_number);
+
+-- How many unreserved numbers the server still needs for a run that spans several transactions.
+CREATE TABLE number_holds (
+  store_id uuid NOT NULL REFERENCES stores,
+  period text NOT NULL,
+  number_count integer NOT NULL CHECK (number_count >= 0),
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (store_id, period)
+);

@@ -15,6 +15,21 @@ import {
   lockPeriodRanges,
   shortenBlock,
 } from './blockQueries.js';
+import { listUnexpiredHolds } from './holdQueries.js';
+
+/** Like `listPeriodCounts`, but numbers that the server holds count as another device's. */
+async function listAvailableCounts(db, actor, periods, now) {
+  const holds = await listUnexpiredHolds(db, actor.storeId, now);
+  return (await listPeriodCounts(db, actor, periods)).map((counts) => {
+    const hold = holds.find(({ period }) => period === counts.period);
+    const heldCount = Math.min(hold?.numberCount ?? 0, counts.unreservedCount);
+    return {
+      ...counts,
+      unreservedCount: counts.unreservedCount - heldCount,
+      otherDeviceCount: counts.otherDeviceCount + heldCount,
+    };
+  });
+}
 
 function assertCanReserve(counts, blockSize, canTakeLastBlock) {
   if (counts.deviceCount + blockSize > MAX_RESERVED_NUMBER_COUNT) {
@@ -32,10 +47,16 @@ export function reserveBlock({ pool, clock }, actor, { id, period, canTakeLastBl
     const storedBlock = await findDeviceBlock(db, actor, id);
     if (storedBlock?.period === period) return storedBlock;
 
-    const [counts] = await listPeriodCounts(db, actor, [period]);
+    const [counts] = await listAvailableCounts(db, actor, [period], clock.now());
     const [span] = await listUnreservedSpans(db, rangeIds);
-    if (!span) throw new ApiError(getNumberShortageCode({ ...counts, unreservedCount: 0 }));
-    const blockSize = Math.min(span.end - span.start + 1, NUMBER_BLOCK_SIZE);
+    if (!span || counts.unreservedCount === 0) {
+      throw new ApiError(getNumberShortageCode({ ...counts, unreservedCount: 0 }));
+    }
+    const blockSize = Math.min(
+      span.end - span.start + 1,
+      counts.unreservedCount,
+      NUMBER_BLOCK_SIZE,
+    );
     assertCanReserve(counts, blockSize, canTakeLastBlock);
 
     const block = { ...span, id, period, end: span.start + blockSize - 1 };
@@ -53,7 +74,8 @@ export async function returnBlock({ pool }, actor, { blockId, next }) {
 
 /** Reports the server's time and the unissued numbers of the current and the next period. */
 export async function getAvailability({ pool, clock }, actor) {
-  const period = getPeriod(clock.now());
-  const periods = await listPeriodCounts(pool, actor, [period, addPeriods(period, 1)]);
-  return { serverTime: clock.now(), periods };
+  const now = clock.now();
+  const period = getPeriod(now);
+  const periods = await listAvailableCounts(pool, actor, [period, addPeriods(period, 1)], now);
+  return { serverTime: now, periods };
 }

@@ -7,6 +7,19 @@ import {
   listUnreservedSpans,
   lockPeriodRanges,
 } from './blockQueries.js';
+import { saveHold } from './holdQueries.js';
+
+const HOLD_DURATION_MS = 60_000;
+
+/** Returns the period's unreserved spans, or throws if they have fewer than `count` numbers. */
+async function lockUnreservedSpans(db, { storeId, period, count }) {
+  const spans = await listUnreservedSpans(db, await lockPeriodRanges(db, storeId, period));
+  const availableCount = sumBy(spans, ({ start, end }) => end - start + 1);
+  if (availableCount < count) {
+    throw new ApiError('NOT_ENOUGH_NUMBERS', { requiredCount: count, availableCount });
+  }
+  return spans;
+}
 
 /** Marks a number of the acting phone's block as issued, inside the invoice's transaction. */
 export async function markNumberIssued(db, actor, { number, period }) {
@@ -16,12 +29,7 @@ export async function markNumberIssued(db, actor, { number, period }) {
 
 /** Takes exactly `count` unreserved numbers for invoices that the same transaction stores. */
 export async function takeNumbers(db, { storeId, period, count, now }) {
-  const spans = await listUnreservedSpans(db, await lockPeriodRanges(db, storeId, period));
-  const availableCount = sumBy(spans, ({ start, end }) => end - start + 1);
-  if (availableCount < count) {
-    throw new ApiError('NOT_ENOUGH_NUMBERS', { requiredCount: count, availableCount });
-  }
-
+  const spans = await lockUnreservedSpans(db, { storeId, period, count });
   const numbers = [];
   for (const span of spans) {
     if (numbers.length === count) break;
@@ -32,6 +40,13 @@ export async function takeNumbers(db, { storeId, period, count, now }) {
     }
   }
   return numbers;
+}
+
+/** Keeps `count` numbers from the phones for one minute, for later calls of `takeNumbers`. */
+export async function holdNumbers(db, { storeId, period, count, now }) {
+  await lockUnreservedSpans(db, { storeId, period, count });
+  const expiresAt = new Date(now.getTime() + HOLD_DURATION_MS);
+  await saveHold(db, { storeId, period, count, expiresAt });
 }
 
 export async function countUnreservedNumbers(db, storeId, period) {
