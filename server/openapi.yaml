@@ -149,6 +149,8 @@ paths:
     $ref: './openapi/uploads.yaml#/paths/~1uploads~1retry'
   /uploads/corrections:
     $ref: './openapi/uploads.yaml#/paths/~1uploads~1corrections'
+  /uploads/settlement:
+    $ref: './openapi/uploads.yaml#/paths/~1uploads~1settlement'
   /unused-number-reports:
     $ref: './openapi/uploads.yaml#/paths/~1unused-number-reports'
   /invoices/{id}/void:

@@ -8,7 +8,7 @@ import { useStockDraft } from '../../hooks/useStockDraft';
 import { formatMoney } from '../../utils/formatNumber';
 import { DocumentRow } from '../stock/DocumentParts';
 import { FigureColumn } from '../stock/FigureColumn';
-import { PagedList } from '../stock/PagedList';
+import { PagedList } from '../../components/PagedList';
 
 export function PurchasesScreen({ navigation }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { useStockMoves } from '../../hooks/useStockMoves';
 import { formatNumber } from '../../utils/formatNumber';
 import { StockBadge } from '../products/StockBadge';
 import { describeCost } from './describeCost';
-import { PagedList } from './PagedList';
+import { PagedList } from '../../components/PagedList';
 import { ProductHeading } from './ProductHeading';
 import { StockAdjustDialog } from './StockAdjustDialog';
 import { StockMoveRow } from './StockMoveRow';

@@ -14,7 +14,7 @@ import { ProductAvatar } from '../products/ProductAvatar';
 import { StockBadge } from '../products/StockBadge';
 import { usePagedList } from '../products/usePagedList';
 import { describeCost } from './describeCost';
-import { FilterChips } from './FilterChips';
+import { FilterChips } from '../../components/FilterChips';
 
 /** The tracked products, opening on those to restock. A search hides `children`, above them. */
 export function StockLevelList({ onRefresh, onPressProduct, children }) {
@@ -44,7 +44,7 @@ export function StockLevelList({ onRefresh, onPressProduct, children }) {
           />
           {searchText === '' && children}
           <FilterChips
-            productsByFilter={productsByFilter}
+            itemsByFilter={productsByFilter}
             getLabel={(value) => t(`stock.filters.${value}`)}
             value={filter}
             onChange={setSelectedFilter}

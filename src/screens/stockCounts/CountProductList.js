@@ -14,7 +14,7 @@ import { NoMatchingProducts } from '../products/NoMatchingProducts';
 import { ProductAvatar } from '../products/ProductAvatar';
 import { usePagedList } from '../products/usePagedList';
 import { FigureColumn } from '../stock/FigureColumn';
-import { FilterChips } from '../stock/FilterChips';
+import { FilterChips } from '../../components/FilterChips';
 
 /** The products of a count in progress, in two groups. A search covers both, and every category. */
 export function CountProductList({ draft, onPressProduct }) {
@@ -57,7 +57,7 @@ export function CountProductList({ draft, onPressProduct }) {
                 uncountedCount={productsByFilter.uncounted.length}
               />
               <FilterChips
-                productsByFilter={productsByFilter}
+                itemsByFilter={productsByFilter}
                 getLabel={(value) => t(`stockCounts.filters.${value}`)}
                 value={filter}
                 onChange={setFilter}

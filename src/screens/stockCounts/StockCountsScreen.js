@@ -10,7 +10,7 @@ import { useStockDraft } from '../../hooks/useStockDraft';
 import { formatMoney } from '../../utils/formatNumber';
 import { DocumentRow } from '../stock/DocumentParts';
 import { FigureColumn, getDifferenceColor } from '../stock/FigureColumn';
-import { PagedList } from '../stock/PagedList';
+import { PagedList } from '../../components/PagedList';
 
 export function StockCountsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useActiveStoreId } from '../../hooks/useActiveStore';
 import { useStockDraft } from '../../hooks/useStockDraft';
 import { useStockTransfers } from '../../hooks/useStockTransfers';
 import { DocumentRow } from '../stock/DocumentParts';
-import { PagedList } from '../stock/PagedList';
+import { PagedList } from '../../components/PagedList';
 import { TransferStatusBadge } from './TransferStatusBadge';
 
 export function StockTransfersScreen({ navigation }) {

@@ -10,7 +10,7 @@ import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
 import { buildLineMoves, lockLineProducts, postDocument } from '../stock/documents.js';
 import { applyStockMoves } from '../stock/ledger.js';
-import { loadPage } from '../stock/pagination.js';
+import { loadPage } from '../../db/pagination.js';
 import { applyReceiptCosts, revertReceiptCosts } from '../stock/receipts.js';
 import { findStore } from '../stores/queries.js';
 import { findActiveSupplier } from '../suppliers/queries.js';

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
 import { lockLineProducts } from './documents.js';
 import { applyStockMoves } from './ledger.js';
-import { loadPage } from './pagination.js';
+import { loadPage } from '../../db/pagination.js';
 import { findAdjustment, findStockBalance, listMoveRows } from './queries.js';
 
 export function adjustStock({ pool, clock }, { storeId, userId }, input) {

@@ -3,7 +3,7 @@ import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
 import { lockLineProducts, postDocument } from '../stock/documents.js';
 import { applyStockMoves } from '../stock/ledger.js';
-import { loadPage } from '../stock/pagination.js';
+import { loadPage } from '../../db/pagination.js';
 import {
   compareLinesWithStock,
   findCountSummary,

@@ -1,7 +1,7 @@
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { List } from '../../components/List';
-import { QueryState } from '../../components/QueryState';
-import { Spinner } from '../../components/Spinner';
+import { ErrorBanner } from './ErrorBanner';
+import { List } from './List';
+import { QueryState } from './QueryState';
+import { Spinner } from './Spinner';
 
 /** The list and the loading and error states of a `useStorePagedQuery` result. */
 export function PagedList({ query, ...listProps }) {
