@@ -55,6 +55,10 @@ paths:
     $ref: './openapi/online-orders.yaml#/paths/~1order-imports~1{id}'
   /order-imports/{id}/invoices:
     $ref: './openapi/online-orders.yaml#/paths/~1order-imports~1{id}~1invoices'
+  /order-imports/{id}/buyers:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-imports~1{id}~1buyers'
+  /order-invoices/{id}:
+    $ref: './openapi/online-orders.yaml#/paths/~1order-invoices~1{id}'
   /order-item-links:
     $ref: './openapi/online-orders.yaml#/paths/~1order-item-links'
   /order-template:

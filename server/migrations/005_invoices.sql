@@ -34,7 +34,7 @@ CREATE TABLE invoices (
 CREATE UNIQUE INDEX invoices_number_unique ON invoices (store_id, reverse(number), period)
   INCLUDE (number, issued_at, id);
 CREATE UNIQUE INDEX invoices_order_number_unique ON invoices (store_id, order_number)
-  WHERE order_number IS NOT NULL;
+  WHERE order_number IS NOT NULL AND status = 'issued';
 
 CREATE INDEX invoices_issued_at_index ON invoices (store_id, issued_at, number);
 CREATE INDEX invoices_total_index ON invoices (store_id, total, issued_at, number);

@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import { addDevice, createCashier } from '../factories/accounts.js';
 import {
   createSale,
+  createSeller,
   getSortedStatuses,
   issueAllowance,
+  issueInvoice,
   listMessageTypes,
   postAllowance,
   postVoid,
@@ -107,3 +109,12 @@ test.each([
     expect((await postVoid(cashier, invoice)).body).toMatchObject(expected);
   },
 );
+
+test('an order whose invoice is voided can be invoiced again', async () => {
+  const seller = await createSeller(server);
+  await postVoid(seller, await issueInvoice(server, seller, { orderNumber: 'A1' }));
+
+  const invoice = await issueInvoice(server, seller, { orderNumber: 'A1' });
+
+  expect(invoice).toMatchObject({ number: 'AB00000002', orderNumber: 'A1' });
+});

@@ -41,4 +41,5 @@ export default {
   printDetails: 'Print details',
   sharePdf: 'Share PDF',
   reissue: 'Reissue these items',
+  reissueOrder: 'Reissue in Online Orders',
 };

@@ -40,4 +40,5 @@ export default {
   printDetails: '列印明細',
   sharePdf: '分享 PDF',
   reissue: '以相同品項重開',
+  reissueOrder: '到「網路訂單」重開',
 };

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useIsOwner } from '../../hooks/useActiveStore';
 import { usePrintStatus } from '../../hooks/usePrinter';
-import { useReissueInvoice } from './useReissueInvoice';
+import { ReissueButton } from './ReissueButton';
 
 function getPrintLabelKey(invoice, printCount) {
   if (!hasProof(invoice)) return 'invoices.printDetails';
@@ -16,20 +16,10 @@ export function InvoiceActions({ invoice, printing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const reissueInvoice = useReissueInvoice();
   const { isPrinting, printCount } = usePrintStatus(invoice);
   const params = { invoiceId: invoice.id };
 
-  if (invoice.status === 'voided') {
-    return (
-      <Button
-        icon="cart-outline"
-        variant="secondary"
-        title={t('invoices.reissue')}
-        onPress={() => reissueInvoice(invoice)}
-      />
-    );
-  }
+  if (invoice.status === 'voided') return <ReissueButton invoice={invoice} />;
   return (
     <ButtonRow>
       <Button

@@ -27,6 +27,9 @@ export function InvoiceDetailScreen({ route }) {
 function InvoiceDetail({ invoice, onRefresh }) {
   const { t } = useTranslation();
   const printing = usePrinting();
+  const isOwner = useIsOwner();
+  // Only the owner can invoice a voided online order again.
+  const hasActions = invoice.status === 'issued' || !invoice.orderNumber || isOwner;
   const shareAction = {
     icon: 'share-outline',
     label: t('invoices.sharePdf'),
@@ -37,7 +40,7 @@ function InvoiceDetail({ invoice, onRefresh }) {
     <Screen
       title={t('invoices.title')}
       actions={invoice.status === 'issued' ? [shareAction] : []}
-      footer={<InvoiceActions invoice={invoice} printing={printing} />}
+      footer={hasActions && <InvoiceActions invoice={invoice} printing={printing} />}
       onRefresh={onRefresh}
     >
       <InvoiceBanners invoice={invoice} />

@@ -58,7 +58,13 @@ export function VoidInvoiceForm({ invoice, mutation }) {
   return (
     <Screen
       title={t('voids.title')}
-      footer={<VoidButtons disabledReasonKey={disabledReasonKey} onAction={setAction} />}
+      footer={
+        <VoidButtons
+          canReissue={!invoice.orderNumber}
+          disabledReasonKey={disabledReasonKey}
+          onAction={setAction}
+        />
+      }
     >
       <InvoiceSummaryCard invoice={invoice} />
       <Card>
@@ -94,7 +100,7 @@ export function VoidInvoiceForm({ invoice, mutation }) {
   );
 }
 
-function VoidButtons({ disabledReasonKey, onAction }) {
+function VoidButtons({ canReissue, disabledReasonKey, onAction }) {
   const { t } = useTranslation();
   const isDisabled = disabledReasonKey !== null;
 
@@ -102,12 +108,14 @@ function VoidButtons({ disabledReasonKey, onAction }) {
     <>
       <FooterHint text={isDisabled && t(disabledReasonKey)} />
       <ButtonRow>
-        <Button
-          variant="secondary"
-          title={t('voids.voidAndReissue')}
-          disabled={isDisabled}
-          onPress={() => onAction('reissue')}
-        />
+        {canReissue && (
+          <Button
+            variant="secondary"
+            title={t('voids.voidAndReissue')}
+            disabled={isDisabled}
+            onPress={() => onAction('reissue')}
+          />
+        )}
         <Button
           variant="destructive"
           title={t('invoices.void')}

@@ -59,8 +59,10 @@ export function findConflicts(db, storeId, invoices) {
     `SELECT
        (SELECT encode(content_hash, 'hex') FROM invoices WHERE id = candidate.id)
          AS stored_content_hash,
-       EXISTS (SELECT FROM invoices WHERE store_id = $1 AND order_number = candidate.order_number)
-         AS is_order_invoiced
+       EXISTS (
+         SELECT FROM invoices
+         WHERE store_id = $1 AND order_number = candidate.order_number AND status = 'issued'
+       ) AS is_order_invoiced
      FROM unnest($2::uuid[], $3::text[]) WITH ORDINALITY AS candidate (id, order_number, position)
      ORDER BY position`,
     [storeId, invoices.map(({ id }) => id), invoices.map(({ orderNumber }) => orderNumber)],

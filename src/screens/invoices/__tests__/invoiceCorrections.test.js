@@ -132,3 +132,10 @@ test('"Return everything" includes the lines that are not shown yet', async () =
 
   expect(screen.getByRole('button', { name: /^Issue allowance/ })).toHaveTextContent(/\$260$/);
 });
+
+test('the invoice of an online order cannot be reissued through the cart', async () => {
+  await openForm('Void', { invoiceFields: { orderNumber: 'A1' } });
+
+  expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Void and reissue' })).toBeNull();
+});
