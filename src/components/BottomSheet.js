@@ -1,22 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from './Column';
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function BottomSheet({ visible, title, onClose, footer, children }) {
+/** While `isDirty`, dismissing the sheet needs a confirmation. */
+export function BottomSheet({ visible, title, isDirty = false, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const handleDismiss = isDirty ? () => setIsDiscardVisible(true) : onClose;
+
+  function discardChanges() {
+    setIsDiscardVisible(false);
+    onClose();
+  }
 
   if (!visible) {
     return null;
   }
   return (
-    <Overlay justify="flex-end" onClose={onClose}>
+    <Overlay justify="flex-end" onClose={handleDismiss}>
       <View style={styles.sheet(insets.bottom)}>
         <Row style={styles.header}>
           <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
@@ -26,7 +36,7 @@ export function BottomSheet({ visible, title, onClose, footer, children }) {
             icon="close"
             color="textSecondary"
             label={t('common.close')}
-            onPress={onClose}
+            onPress={handleDismiss}
           />
         </Row>
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
@@ -38,6 +48,11 @@ export function BottomSheet({ visible, title, onClose, footer, children }) {
           </Column>
         )}
       </View>
+      <DiscardDialog
+        visible={isDiscardVisible}
+        onDiscard={discardChanges}
+        onCancel={() => setIsDiscardVisible(false)}
+      />
     </Overlay>
   );
 }

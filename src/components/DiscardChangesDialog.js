@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** While `when` is true, leaving the screen needs a confirmation. */
 export function DiscardChangesDialog({ when }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -17,15 +15,9 @@ export function DiscardChangesDialog({ when }) {
   }
 
   return (
-    <Dialog
+    <DiscardDialog
       visible={blockedAction !== null}
-      destructive
-      icon="create-outline"
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      onConfirm={discardChanges}
+      onDiscard={discardChanges}
       onCancel={() => setBlockedAction(null)}
     />
   );

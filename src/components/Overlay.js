@@ -39,7 +39,8 @@ export function Overlay({ justify, onClose, children }) {
 }
 
 // iOS presents one Modal at a time, and no share sheet or picker while one is closing.
-// FullWindowOverlay presents no view controller, so it has neither limit.
+// FullWindowOverlay presents no view controller, so it has neither limit. It does cover share
+// sheets and pickers, so close the overlay before opening one.
 function OverlayWindow({ onClose, children }) {
   if (Platform.OS === 'ios') {
     return (
