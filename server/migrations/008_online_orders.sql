@@ -24,7 +24,18 @@ CREATE TABLE imported_orders (
 CREATE TABLE order_invoices (
   store_id uuid NOT NULL REFERENCES stores,
   order_key text NOT NULL,
-  invoice_id uuid NOT NULL REFERENCES invoices,
+  invoice_id uuid NOT NULL UNIQUE REFERENCES invoices,
+  -- stores.collects_shipping when the invoice was issued.
+  includes_shipping boolean NOT NULL,
+  PRIMARY KEY (store_id, order_key)
+);
+
+-- Buyer fields that the owner entered. They apply to every file whose own are still replaced_buyer.
+CREATE TABLE order_buyers (
+  store_id uuid NOT NULL REFERENCES stores,
+  order_key text NOT NULL,
+  replaced_buyer jsonb NOT NULL,
+  buyer jsonb NOT NULL,
   PRIMARY KEY (store_id, order_key)
 );
 

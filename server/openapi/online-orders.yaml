@@ -83,7 +83,7 @@ paths:
       summary: Issue the next 200 of the given orders that have no invoice. Owner only.
       description: >
         Repeat the same request until `remainingCount` is 0. It is refused unless the store has
-        unreserved numbers for all of the remaining orders.
+        unreserved numbers for all of the remaining orders, which it holds for the next request.
       parameters:
         - $ref: './common.yaml#/components/parameters/StoreId'
         - $ref: './common.yaml#/components/parameters/Id'
@@ -102,6 +102,32 @@ paths:
                 required: [remainingCount]
                 properties:
                   remainingCount: { type: integer }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+  /order-imports/{id}/buyers:
+    put:
+      operationId: setOrderBuyer
+      summary: Replace the buyer fields of an order that has no invoice. Owner only.
+      description: A tax ID that fails its checksum is accepted, so the app confirms it first.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/StoreId'
+        - $ref: './common.yaml#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderBuyer' }
+      responses:
+        '204': { description: The fields are saved. }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+  /order-invoices/{id}:
+    delete:
+      operationId: detachOrderInvoice
+      summary: Detach a voided invoice from its order, to invoice the order again. Owner only.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/StoreId'
+        - $ref: './common.yaml#/components/parameters/Id'
+      responses:
+        '204': { description: No order has this invoice. }
         default: { $ref: './common.yaml#/components/responses/Error' }
   /order-item-links:
     put:
@@ -182,7 +208,7 @@ components:
       properties:
         orderKey: { type: string }
         orderNumber: { type: string }
-        status: { type: string, enum: [ready, invoiced, needsCorrection, skipped, faulty] }
+        status: { type: string, enum: [ready, invoiced, needsCorrection, voided, skipped, faulty] }
         cause:
           type: object
           additionalProperties: false
@@ -192,7 +218,7 @@ components:
             rowNumber: { type: integer }
             field: { type: string }
             text: { type: string }
-        correction: { type: string, enum: [void, allowance] }
+        correction: { type: string, enum: [void, allowance, buyer] }
         items:
           type: array
           items: { $ref: '#/components/schemas/OnlineOrderItem' }
@@ -203,10 +229,12 @@ components:
         buyer:
           type: object
           additionalProperties: false
+          description: The fields of a faulty order can be invalid.
+          required: [buyerTaxId, carrier, donationCode]
           properties:
-            buyerTaxId: { type: string }
-            carrier: { type: string }
-            donationCode: { type: string }
+            buyerTaxId: { type: string, nullable: true }
+            carrier: { type: string, nullable: true }
+            donationCode: { type: string, nullable: true }
         invoice: { $ref: '#/components/schemas/OnlineOrderInvoice' }
     OnlineOrderItem:
       type: object
@@ -223,7 +251,7 @@ components:
       type: object
       nullable: true
       additionalProperties: false
-      required: [id, number, issuedAt, total, status, printCount, allowanceTotal]
+      required: [id, number, issuedAt, total, status, printCount, allowanceTotal, includesShipping]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
         number: { $ref: './invoices.yaml#/components/schemas/InvoiceNumber' }
@@ -232,6 +260,7 @@ components:
         status: { $ref: './invoices.yaml#/components/schemas/DocumentStatus' }
         printCount: { type: integer }
         allowanceTotal: { type: integer }
+        includesShipping: { type: boolean }
         buyerTaxId: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
         carrier: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
         donationCode: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
@@ -246,6 +275,15 @@ components:
           maxItems: 5000
           items: { type: string, maxLength: 120 }
         collectsShipping: { type: boolean, description: The value that the confirmed preview had. }
+    OrderBuyer:
+      type: object
+      additionalProperties: false
+      required: [orderKey]
+      properties:
+        orderKey: { type: string, maxLength: 120 }
+        buyerTaxId: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
+        carrier: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
+        donationCode: { $ref: './invoices.yaml#/components/schemas/BuyerCode' }
     OrderItemLink:
       type: object
       additionalProperties: false

@@ -61,7 +61,10 @@ export function buildNumberedRows(orderCount) {
 }
 
 /** Creates an owner with Tea and the numbers AB00000001 to `numberCount`. */
-export async function createSeller(server, { numberCount = 50, collectsShipping = true } = {}) {
+export async function createOnlineSeller(
+  server,
+  { numberCount = 50, collectsShipping = true } = {},
+) {
   const owner = await createOwner(server);
   await owner.client.patch('/stores/current').send({ collectsShipping }).expect(200);
   await createTestRange(server.dependencies, owner.actor, { end: numberCount });
@@ -92,6 +95,10 @@ export function issueBatch(seller, { id, orders, collectsShipping }) {
     .filter(({ status }) => status === 'ready')
     .map(({ orderKey }) => orderKey);
   return seller.client.post(`/order-imports/${id}/invoices`).send({ orderKeys, collectsShipping });
+}
+
+export async function fetchFirstOrder(seller, preview) {
+  return (await fetchPreview(seller, preview)).orders[0];
 }
 
 export async function fetchOrderInvoices(seller, { id }) {

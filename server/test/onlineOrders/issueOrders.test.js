@@ -4,7 +4,7 @@ import { reserveTestBlock } from '../factories/numbers.js';
 import {
   buildNumberedRows,
   buildTemplateFile,
-  createSeller,
+  createOnlineSeller,
   fetchPreview,
   importOrders,
   invoiceOrders,
@@ -29,7 +29,7 @@ async function fetchTeaStock(seller) {
 
 describe('the invoice of an order', () => {
   test('has its items, shipping, discount and buyer', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     const row = { Shipping: '60', Discount: '10', 'Buyer tax ID': '04595252' };
 
     expect(await invoiceOrders(seller, buildTemplateFile([row]))).toMatchObject([
@@ -49,13 +49,13 @@ describe('the invoice of an order', () => {
   });
 
   test('has no shipping line when the seller does not collect it', async () => {
-    const seller = await createSeller(server, { collectsShipping: false });
+    const seller = await createOnlineSeller(server, { collectsShipping: false });
     const [invoice] = await invoiceOrders(seller, buildTemplateFile([{ Shipping: '60' }]));
     expect(invoice).toMatchObject({ total: 100, lines: [{ name: 'Tea' }] });
   });
 
   test('has no tax on an exempt product', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     await createTestProduct(server.dependencies, seller.actor, { name: 'Rice', taxExempt: true });
 
     const [invoice] = await invoiceOrders(seller, buildTemplateFile([{ 'Product name': 'Rice' }]));
@@ -64,13 +64,13 @@ describe('the invoice of an order', () => {
   });
 
   test('lowers the stock of matched items only', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     await invoiceOrders(seller, buildTemplateFile([{}, { 'Product name': 'Gift box' }]));
     expect(await fetchTeaStock(seller)).toBe(8);
   });
 
   test('is found by its order number', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     await invoiceOrders(seller, buildTemplateFile([{}, { 'Order number': '270108ABCD1234' }]));
 
     const { body } = await seller.client.get('/invoices').query({ search: '270108abcd1234' });
@@ -81,7 +81,7 @@ describe('the invoice of an order', () => {
 
 describe('numbers', () => {
   test('three orders take exactly three', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     const preview = await importOrders(seller, buildTemplateFile(buildNumberedRows(3)));
 
     await issueBatch(seller, preview).expect(200);
@@ -90,7 +90,7 @@ describe('numbers', () => {
   });
 
   test("a phone's block is not used", async () => {
-    const seller = await createSeller(server, { numberCount: 100 });
+    const seller = await createOnlineSeller(server, { numberCount: 100 });
     await reserveTestBlock(server.dependencies, seller.actor);
 
     const [invoice] = await invoiceOrders(seller, buildTemplateFile([{}]));
@@ -98,8 +98,38 @@ describe('numbers', () => {
     expect(invoice.number).toBe('AB00000051');
   });
 
+  test('a phone that reserves between two batches leaves enough for the second', async () => {
+    const seller = await createOnlineSeller(server, { numberCount: 250 });
+    const preview = await importOrders(seller, buildTemplateFile(buildNumberedRows(210)));
+    await issueBatch(seller, preview).expect({ remainingCount: 10 });
+
+    await reserveTestBlock(server.dependencies, seller.actor);
+
+    expect((await issueBatch(seller, preview)).body).toEqual({ remainingCount: 0 });
+  });
+
+  test('an abandoned run holds none after one minute', async () => {
+    server.clock.set('2027-01-08T06:00:00Z');
+    const seller = await createOnlineSeller(server, { numberCount: 250 });
+    await issueBatch(seller, await importOrders(seller, buildTemplateFile(buildNumberedRows(210))));
+    server.clock.set('2027-01-08T06:01:01Z');
+
+    const block = await reserveTestBlock(server.dependencies, seller.actor);
+
+    expect(block).toMatchObject({ start: 201, end: 250 });
+  });
+
+  test('a finished run holds none', async () => {
+    const seller = await createOnlineSeller(server);
+    await invoiceOrders(seller, buildTemplateFile([{}]));
+
+    const block = await reserveTestBlock(server.dependencies, seller.actor);
+
+    expect(block).toMatchObject({ start: 2, end: 50 });
+  });
+
   test('too few for the last batch refuses the first', async () => {
-    const seller = await createSeller(server, { numberCount: 250 });
+    const seller = await createOnlineSeller(server, { numberCount: 250 });
     const preview = await importOrders(seller, buildTemplateFile(buildNumberedRows(251)));
 
     const { body } = await issueBatch(seller, preview);
@@ -114,7 +144,7 @@ describe('numbers', () => {
 
 describe('an order gets one invoice', () => {
   test('when an import is interrupted halfway and the file is imported again', async () => {
-    const seller = await createSeller(server, { numberCount: 400 });
+    const seller = await createOnlineSeller(server, { numberCount: 400 });
     const content = buildTemplateFile(buildNumberedRows(400));
     await issueBatch(seller, await importOrders(seller, content)).expect({ remainingCount: 200 });
 
@@ -125,7 +155,7 @@ describe('an order gets one invoice', () => {
   });
 
   test('when a request is repeated after a lost response', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     const preview = await importOrders(seller, buildTemplateFile([{}]));
     await issueBatch(seller, preview);
 
@@ -135,7 +165,7 @@ describe('an order gets one invoice', () => {
   });
 
   test('when two imports of one file are issued at once', async () => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     const content = buildTemplateFile(buildNumberedRows(10));
     const previews = [await importOrders(seller, content), await importOrders(seller, content)];
 
@@ -148,7 +178,7 @@ describe('an order gets one invoice', () => {
     ['00123', '123'],
     ['ab-1', 'ＡＢ－１'],
   ])('when %s is spelled %s in a later file', async (firstSpelling, laterSpelling) => {
-    const seller = await createSeller(server);
+    const seller = await createOnlineSeller(server);
     await invoiceOrders(seller, buildTemplateFile([{ 'Order number': firstSpelling }]));
 
     const { orders } = await importOrders(
@@ -161,7 +191,7 @@ describe('an order gets one invoice', () => {
 });
 
 test('a request that names a faulty order issues nothing', async () => {
-  const seller = await createSeller(server);
+  const seller = await createOnlineSeller(server);
   const { id } = await importOrders(
     seller,
     buildTemplateFile([{}, { 'Order number': 'A2', Quantity: 'x' }]),

@@ -1,4 +1,4 @@
-import { allocateAmount, buyerSchema, sumBy } from '@palmtill/domain';
+import { allocateAmount, sumBy } from '@palmtill/domain';
 
 const ORDER_FIELDS = ['shipping', 'discount', 'buyerTaxId', 'carrier', 'donationCode'];
 const CANCELLED_PATTERN = /不成立|已取消|cancell?ed/i;
@@ -18,11 +18,6 @@ function mergeOrderValues(rows) {
     }
   }
   return { values, fault };
-}
-
-function findBuyerFault(buyer, rowNumber) {
-  const code = buyerSchema.safeParse(buyer).error?.issues[0].message;
-  return code ? { code, rowNumber } : null;
 }
 
 function buildItem({ values }) {
@@ -70,10 +65,10 @@ export function buildOrder(orderKey, rows) {
     orderNumber: firstValues.orderNumber,
     rowNumber,
     state: getOrderState(rows, items),
-    fault: rows.find((row) => row.fault)?.fault ?? fault ?? findBuyerFault(buyer, rowNumber),
+    fault: rows.find((row) => row.fault)?.fault ?? fault,
     items: items.filter((item) => item.qty > 0),
     discount: getKeptDiscount(discount, items),
     shipping,
-    buyer,
+    buyer: { buyerTaxId: null, carrier: null, donationCode: null, ...buyer },
   };
 }

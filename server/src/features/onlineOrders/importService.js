@@ -42,7 +42,7 @@ function describeItem(item, matchItem) {
 
 function describeOrder({ order, invoice }, { collectsShipping, matchItem, now }) {
   const { orderKey, orderNumber, buyer } = order;
-  const amounts = calculateOrderAmounts(order, collectsShipping);
+  const amounts = calculateOrderAmounts(order, invoice?.includesShipping ?? collectsShipping);
   const classification = invoice
     ? classifyInvoicedOrder(order, amounts, invoice, now)
     : classifyNewOrder(order, amounts);

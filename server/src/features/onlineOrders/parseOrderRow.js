@@ -3,23 +3,19 @@ import {
   MAX_LINE_QTY,
   MAX_ORDER_NUMBER_LENGTH,
   MAX_UNIT_PRICE,
-  carrierSchema,
   collapseWhitespace,
   createTextSchema,
   createWholeNumberSchema,
-  donationCodeSchema,
   hasValidTaxIdChecksum,
-  taxIdSchema,
+  normalizeTypedCode,
 } from '@palmtill/domain';
-import { z } from 'zod';
 import { parseCodeCell, parseField, parseIntegerCell, parseTextCell } from '../../tables/cells.js';
 
 const MAX_TEXT_LENGTH = 300;
 
 const textSchema = createTextSchema({ maxLength: MAX_TEXT_LENGTH });
-const buyerTaxIdSchema = z
-  .preprocess(restoreLeadingZero, taxIdSchema)
-  .refine(hasValidTaxIdChecksum, 'ORDER_TAX_ID_MISTYPED');
+// The owner can correct buyer fields in the app, so `classifyNewOrder` validates them.
+const buyerCodeSchema = textSchema.transform(normalizeTypedCode);
 
 const TEXT_RULE = [(text) => parseTextCell(collapseWhitespace(text)), textSchema];
 const CODE_RULE = [parseCodeCell, textSchema];
@@ -41,9 +37,9 @@ const FIELD_RULES = {
   promotionPrice: PRICE_RULE,
   shipping: AMOUNT_RULE,
   discount: AMOUNT_RULE,
-  buyerTaxId: [parseCodeCell, buyerTaxIdSchema],
-  carrier: [parseCodeCell, carrierSchema],
-  donationCode: [parseCodeCell, donationCodeSchema],
+  buyerTaxId: [parseCodeCell, buyerCodeSchema.transform(restoreLeadingZero)],
+  carrier: [parseCodeCell, buyerCodeSchema],
+  donationCode: [parseCodeCell, buyerCodeSchema],
 };
 
 /** A spreadsheet drops the zero of `04595252`. The checksum confirms that it was there. */

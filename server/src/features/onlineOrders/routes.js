@@ -9,6 +9,7 @@ import {
 } from './importService.js';
 import { issueOrderBatch } from './issueService.js';
 import { setItemLink } from './linkService.js';
+import { detachOrderInvoice, setOrderBuyer } from './orderService.js';
 import { buildTemplateSheet } from './template.js';
 
 function readFilePassword(request) {
@@ -40,6 +41,20 @@ export function createOnlineOrdersRouter(dependencies) {
   router.post('/order-imports/:id/invoices', requireOwner, async (request, response) => {
     const input = { ...request.body, importId: request.params.id };
     response.json(await issueOrderBatch(dependencies, request.actor, input));
+  });
+
+  router.put(
+    '/order-imports/:id/buyers',
+    requireOwner,
+    async ({ actor, params, body }, response) => {
+      await setOrderBuyer(dependencies, actor, { ...body, importId: params.id });
+      response.status(204).end();
+    },
+  );
+
+  router.delete('/order-invoices/:id', requireOwner, async ({ actor, params }, response) => {
+    await detachOrderInvoice(dependencies, actor, params.id);
+    response.status(204).end();
   });
 
   router.put('/order-item-links', requireOwner, async ({ actor, body }, response) => {
