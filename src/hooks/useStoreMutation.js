@@ -17,13 +17,22 @@ export function useStoreMutation({
 }) {
   const { getStoreApi, queryClient, sync } = useServices();
   const storeId = useActiveStoreId();
-  return useMutation({
-    ...options,
-    mutationFn: async (variables) => {
-      const result = await mutationFn(getStoreApi(storeId), variables);
+
+  async function sendWrite(variables) {
+    try {
+      return await mutationFn(getStoreApi(storeId), variables);
+    } finally {
+      // A lost response or a refusal can also mean that the server's data has changed.
       for (const queryKey of invalidates) {
         queryClient.invalidateQueries({ queryKey: getStoreQueryKey(storeId, queryKey) });
       }
+    }
+  }
+
+  return useMutation({
+    ...options,
+    mutationFn: async (variables) => {
+      const result = await sendWrite(variables);
       if (refreshCatalog) await sync.refreshCatalog();
       return result;
     },
