@@ -5,30 +5,11 @@ import {
   parseSearchText,
   toInvoiceSummary,
 } from '@palmtill/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useApi } from './useApi';
 import { useLocalInvoice, useLocalInvoices } from './useQueue';
 import { useStoreInfiniteQuery, useStoreQuery } from './useStoreQuery';
-
-const UPLOAD_POLL_INTERVAL_MS = 2000;
-
-function isUploadPending(document) {
-  return document.uploadState === 'pending';
-}
-
-function getListPollInterval(query) {
-  const pages = query.state.data?.pages ?? [];
-  const hasPendingUpload = pages.some((page) => page.items.some(isUploadPending));
-  // A poll refetches every loaded page.
-  return hasPendingUpload && UPLOAD_POLL_INTERVAL_MS * pages.length;
-}
-
-function getDetailPollInterval(query) {
-  const invoice = query.state.data;
-  const documents = invoice ? [invoice, ...invoice.allowances] : [];
-  return documents.some(isUploadPending) && UPLOAD_POLL_INTERVAL_MS;
-}
+import { useUploadPolling } from './useUploadPolling';
 
 function compareNewestFirst(a, b) {
   return a.issuedAt + a.number < b.issuedAt + b.number ? 1 : -1;
@@ -52,14 +33,13 @@ function mergeInvoices(pages, localInvoices) {
  * `from` and `to` are Taipei days. Every parameter is optional.
  */
 export function useInvoiceList({ from, to, search, limit }) {
-  const isFocused = useIsFocused();
   const params = { from, to, search: search || undefined, limit };
   const query = useStoreInfiniteQuery({
     queryKey: ['invoices', params],
     queryFn: (api, { pageParam }) => api.invoices.listInvoices({ ...params, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchInterval: isFocused && getListPollInterval,
+    refetchInterval: useUploadPolling(({ pages }) => pages.flatMap((page) => page.items)),
     persist: !search,
   });
 
@@ -79,14 +59,13 @@ export function useInvoiceList({ from, to, search, limit }) {
 
 /** Loads one invoice from the server, or from this phone while the server does not have it. */
 export function useInvoice(invoiceId) {
-  const isFocused = useIsFocused();
   const localInvoice = useLocalInvoice(invoiceId);
   const { data, error, isError, refetch } = useStoreQuery({
     queryKey: ['invoice', invoiceId],
     queryFn: (api) => api.invoices.getInvoice(invoiceId),
     enabled: !localInvoice?.isQueued,
     staleTime: 0,
-    refetchInterval: isFocused && getDetailPollInterval,
+    refetchInterval: useUploadPolling((invoice) => [invoice, ...invoice.allowances]),
   });
   return { data: data ?? localInvoice, error, isError, refetch };
 }

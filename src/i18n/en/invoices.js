@@ -22,6 +22,7 @@ export default {
     randomCode: 'Random code',
     printCount: 'Printed',
   },
+  none: 'None',
   paperless: 'Paperless',
   notPrintedYet: 'Not yet',
   printCount_one: 'Once',

@@ -22,6 +22,7 @@ export default {
     randomCode: '隨機碼',
     printCount: '列印次數',
   },
+  none: '無',
   paperless: '雲端發票',
   notPrintedYet: '尚未列印',
   printCount_other: '{{count}} 次',

@@ -19,8 +19,8 @@ export function InvoiceFieldsCard({ invoice }) {
 
   const valuesByField = {
     orderNumber: invoice.orderNumber,
-    buyerTaxId: invoice.buyerTaxId,
-    carrier: invoice.carrier,
+    buyerTaxId: invoice.buyerTaxId ?? t('invoices.none'),
+    carrier: invoice.carrier ?? t('invoices.none'),
     donationCode: invoice.donationCode,
     paymentMethod: t(`invoices.paymentMethods.${invoice.paymentMethod}`),
     cashReceived: cashReceived && formatMoney(cashReceived),

@@ -14,10 +14,9 @@ import { useQueueActions } from '../../hooks/useQueue';
 import { InvoiceRow } from './InvoiceRow';
 
 // Small, so that the second group starts within a short scroll.
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 function buildGroupRows(group, invoices) {
-  if (invoices.length === 0) return [];
   const invoiceRows = invoices.map((invoice, index) => ({
     type: 'invoice',
     key: invoice.id,
@@ -28,13 +27,13 @@ function buildGroupRows(group, invoices) {
   return [{ type: 'heading', key: group }, ...invoiceRows];
 }
 
+/** The group of the newest invoice comes first, since that is usually the one to correct. */
 function buildRows(invoices, getPrintCount) {
-  const printedInvoices = invoices.filter((invoice) => getPrintCount(invoice) > 0);
-  const unprintedInvoices = invoices.filter((invoice) => getPrintCount(invoice) === 0);
-  return [
-    ...buildGroupRows('notPrinted', unprintedInvoices),
-    ...buildGroupRows('printed', printedInvoices),
-  ];
+  const getGroup = (invoice) => (getPrintCount(invoice) > 0 ? 'printed' : 'notPrinted');
+  return [...new Set(invoices.map(getGroup))].flatMap((group) => {
+    const groupInvoices = invoices.filter((invoice) => getGroup(invoice) === group);
+    return buildGroupRows(group, groupInvoices);
+  });
 }
 
 /** The invoices that match `search`, or the latest ones, grouped as Not printed and Printed. */

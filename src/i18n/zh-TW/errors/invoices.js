@@ -2,7 +2,7 @@ export default {
   INVOICE_NOT_FOUND: '本店沒有這張發票。',
   INVOICE_LINE_INVALID: '品項的名稱、數量或價格有誤。',
   INVOICE_TOTALS_MISMATCH: '總計與品項金額不符。',
-  INVOICE_STORE_MISMATCH: '這張發票屬於其他門市。',
+  INVOICE_STORE_MISMATCH: '這張發票屬於其他商店。',
   INVOICE_CASHIER_UNKNOWN: '這張發票的收銀員不是本店員工。',
   NUMBER_ALREADY_USED: '這個號碼已被另一張發票使用。',
   ORDER_ALREADY_INVOICED: '這筆訂單已開立發票。',

@@ -34,6 +34,16 @@ test('a pending invoice becomes uploaded without a refresh', async () => {
   expect(screen.getByText('Uploaded')).toBeOnTheScreen();
 });
 
+test('an upload that stays pending for ten minutes is polled once a minute', async () => {
+  const { fakeApi } = await openInvoiceDetail({ invoiceFields: { uploadState: 'pending' } });
+  await advanceTime(600_000);
+  const requestCount = fakeApi.getRequests('GET /invoices/{id}').length;
+
+  await advanceTime(120_000);
+
+  expect(fakeApi.getRequests('GET /invoices/{id}')).toHaveLength(requestCount + 2);
+});
+
 test('a printed invoice cannot be voided until the paper is taken back', async () => {
   const { user } = await openForm('Void', { invoiceFields: { printCount: 1 } });
   await pressButton(user, 'Wrong items');

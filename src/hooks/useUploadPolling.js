@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
+const MIN_INTERVAL_MS = 2000;
+const MAX_INTERVAL_MS = 60_000;
+
+function createIntervalSelector(listDocuments) {
+  let lastData;
+  let changedAtMs;
+
+  return function getPollIntervalMs({ state: { data, dataUpdatedAt, errorUpdatedAt } }) {
+    // A refetch that brings no change keeps the identity of `data`.
+    if (data !== lastData) {
+      lastData = data;
+      changedAtMs = dataUpdatedAt;
+    }
+    const isPending =
+      data && listDocuments(data).some(({ uploadState }) => uploadState === 'pending');
+    if (!isPending) return false;
+    const unchangedMs = Math.max(dataUpdatedAt, errorUpdatedAt) - changedAtMs;
+    return Math.min(Math.max(unchangedMs / 5, MIN_INTERVAL_MS), MAX_INTERVAL_MS);
+  };
+}
+
+/**
+ * Returns a `refetchInterval` that polls while the screen is focused and `listDocuments(data)` has
+ * a pending upload. An upload can take hours, so the interval grows while nothing changes.
+ */
+export function useUploadPolling(listDocuments) {
+  const [getPollIntervalMs] = useState(() => createIntervalSelector(listDocuments));
+  return useIsFocused() && getPollIntervalMs;
+}
