@@ -51,7 +51,10 @@ function UploadFailureBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const action = { label: t('invoices.seeCause'), onPress: () => navigation.navigate('EInvoice') };
+  const action = {
+    label: t('invoices.seeCause'),
+    onPress: () => navigation.navigate('FailedUploads'),
+  };
 
   return (
     <Banner
