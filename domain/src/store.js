@@ -9,6 +9,7 @@ import {
 
 /** Per owner. Stores in which the user is a cashier do not count. */
 export const MAX_STORE_COUNT = 10;
+export const MAX_STORE_NAME_LENGTH = 60;
 export const MAX_LOW_STOCK_THRESHOLD = 9999;
 
 export const TAX_TYPES = ['taxable', 'zero'];
@@ -23,7 +24,7 @@ const qrKeySchema = z
 
 /** The rules of each editable field. The seller's text lengths are those of the MIG schemas. */
 export const storeFieldSchemas = {
-  name: createTextSchema({ maxLength: 60 }),
+  name: createTextSchema({ maxLength: MAX_STORE_NAME_LENGTH }),
   taxId: taxIdSchema,
   taxType: z.enum(TAX_TYPES, 'VALUE_REQUIRED'),
   printerType: z.enum(PRINTER_TYPES, 'VALUE_REQUIRED'),

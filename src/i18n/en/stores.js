@@ -49,6 +49,7 @@ export default {
   listTitle: 'Your stores',
   roleAndCount: '{{role}} · {{storeCount}} stores',
   roleAndTaxId: '{{role}} · Tax ID {{taxId}}',
+  removedFromStore: 'You were removed from a store',
   join: 'Join a store',
   joinHint: 'Invited as a cashier? Enter your code.',
   joinHeading: 'Accept your invite',

@@ -48,6 +48,7 @@ export default {
   listTitle: '我的商店',
   roleAndCount: '{{role}} · {{storeCount}} 家商店',
   roleAndTaxId: '{{role}} · 統編 {{taxId}}',
+  removedFromStore: '您已被移出商店',
   join: '加入商店',
   joinHint: '受邀擔任收銀員？請輸入邀請碼。',
   joinHeading: '接受邀請',

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Column } from '../../components/Column';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
+import { SegmentedField } from '../../components/SegmentedField';
 import { usePreferences } from '../../hooks/usePreferences';
 
 const LANGUAGES = ['zh-TW', 'en'];
@@ -14,7 +12,7 @@ export function DisplayPreferences() {
 
   return (
     <Card>
-      <PreferenceControl
+      <SegmentedField
         label={t('settings.language')}
         options={LANGUAGES.map((value) => ({
           value,
@@ -23,21 +21,12 @@ export function DisplayPreferences() {
         value={language}
         onChange={setLanguage}
       />
-      <PreferenceControl
+      <SegmentedField
         label={t('settings.appearance')}
         options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
         value={appearance}
         onChange={setAppearance}
       />
     </Card>
-  );
-}
-
-function PreferenceControl({ label, ...controlProps }) {
-  return (
-    <Column gap="xs">
-      <Text variant="label">{label}</Text>
-      <SegmentedControl label={label} {...controlProps} />
-    </Column>
   );
 }

@@ -74,7 +74,7 @@ function CashierVoidRow({ cashierCanVoid }) {
   const updateStore = useUpdateStore();
 
   function savePermission(value) {
-    updateStore.mutate({ cashierCanVoid: value }, { onError: (error) => toast.showError(error) });
+    updateStore.mutate({ cashierCanVoid: value }, { onError: toast.showError });
   }
 
   return (

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { sellerDetailsSchema, storeDetailsSchema } from '@palmtill/domain';
-import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -14,10 +13,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useActiveStore } from '../../hooks/useActiveStore';
 import { useUpdateStore } from '../../hooks/useStores';
+import { useSuccessEffect } from '../../hooks/useSuccessEffect';
+import { useTaxIdConfirmation } from '../../hooks/useTaxIdConfirmation';
 import { useToast } from '../../hooks/useToast';
 import { BusinessFields } from '../stores/BusinessFields';
 import { StoreFields } from '../stores/StoreFields';
-import { useTaxIdConfirmation } from '../stores/useTaxIdConfirmation';
 
 function getFormValues(store) {
   const fieldNames = Object.keys(storeDetailsSchema.shape);
@@ -34,16 +34,17 @@ export function StoreDetailsScreen({ navigation }) {
     defaultValues: getFormValues(store),
   });
   const taxType = useWatch({ control, name: 'taxType' });
+  const { confirmTaxId, dialogProps } = useTaxIdConfirmation();
 
-  function saveDetails(details) {
-    updateStore.mutate(details, { onSuccess: () => toast.showSuccess(t('settings.saved')) });
-  }
-  const confirmation = useTaxIdConfirmation(saveDetails, store.taxId);
+  const submitDetails = handleSubmit((details) => {
+    const changedTaxId = details.taxId === store.taxId ? null : details.taxId;
+    confirmTaxId(changedTaxId, () => updateStore.mutate(details));
+  });
 
-  // Going back must wait for the render in which the discard dialog stops guarding the screen.
-  useEffect(() => {
-    if (updateStore.isSuccess) navigation.goBack();
-  }, [updateStore.isSuccess, navigation]);
+  useSuccessEffect(updateStore, () => {
+    toast.showSuccess(t('settings.saved'));
+    navigation.goBack();
+  });
 
   const footer = (
     <>
@@ -51,11 +52,7 @@ export function StoreDetailsScreen({ navigation }) {
         <Banner tone="error" message={t('settings.invalidFields')} />
       )}
       <ErrorBanner error={updateStore.error} />
-      <Button
-        title={t('common.save')}
-        loading={updateStore.isPending}
-        onPress={handleSubmit(confirmation.submitValues)}
-      />
+      <Button title={t('common.save')} loading={updateStore.isPending} onPress={submitDetails} />
     </>
   );
 
@@ -81,7 +78,7 @@ export function StoreDetailsScreen({ navigation }) {
           />
         </Card>
       </Section>
-      <Dialog {...confirmation.dialogProps} />
+      <Dialog {...dialogProps} message={t('stores.checksumMessage')} />
       <DiscardChangesDialog when={formState.isDirty && !updateStore.isSuccess} />
     </Screen>
   );

@@ -26,7 +26,7 @@ export function InviteRow({ invite }) {
   function handleResend() {
     resendInvite.mutate(invite.id, {
       onSuccess: showInviteToast,
-      onError: (error) => toast.showError(error),
+      onError: toast.showError,
     });
   }
 
@@ -49,12 +49,14 @@ export function InviteRow({ invite }) {
           compact
           variant="neutral"
           title={t('staff.cancelInvite')}
+          accessibilityHint={invite.email}
           onPress={() => setIsConfirming(true)}
         />
         <Button
           compact
           variant="secondary"
           title={t('staff.resend')}
+          accessibilityHint={invite.email}
           loading={resendInvite.isPending}
           onPress={handleResend}
         />

@@ -16,7 +16,7 @@ export function InviteSheet({ onClose }) {
   const { random } = useServices();
   const showInviteToast = useInviteToast();
   const createInvite = useCreateInvite();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(inviteSchema),
     defaultValues: { email: '' },
   });
@@ -27,6 +27,7 @@ export function InviteSheet({ onClose }) {
   }
 
   const sendInvite = handleSubmit(({ email }) => {
+    // The same id makes a retry after a lost response send no second mail.
     const lastAttempt = createInvite.variables;
     const id = lastAttempt?.email === email ? lastAttempt.id : random.createId();
     createInvite.mutate({ id, email }, { onSuccess: handleCreated });
@@ -36,6 +37,7 @@ export function InviteSheet({ onClose }) {
     <BottomSheet
       visible
       title={t('staff.invite')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -14,11 +14,11 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../hooks/useSession';
 import { useCreateStore } from '../../hooks/useStores';
+import { useTaxIdConfirmation } from '../../hooks/useTaxIdConfirmation';
 import { SignOutDialog } from '../auth/SignOutDialog';
 import { FormSegmentedField } from './FormSegmentedField';
 import { StoreFields } from './StoreFields';
 import { useHomeRedirect } from './useHomeRedirect';
-import { useTaxIdConfirmation } from './useTaxIdConfirmation';
 
 const DEFAULT_VALUES = { name: '', taxId: '', taxType: 'taxable', printerType: 'none' };
 
@@ -32,14 +32,15 @@ export function StoreSetupScreen({ navigation }) {
     defaultValues: DEFAULT_VALUES,
   });
   const createStore = useCreateStore();
-  const confirmation = useTaxIdConfirmation((values) =>
-    createStore.mutate({ id: storeId, ...values }),
-  );
+  const { confirmTaxId, dialogProps } = useTaxIdConfirmation();
   const isLeaving = useHomeRedirect({
     isFinished: createStore.isSuccess,
     nextRouteName: createStore.variables?.printerType === 'bluetooth' ? 'Printer' : null,
   });
 
+  const submitStore = handleSubmit((values) =>
+    confirmTaxId(values.taxId, () => createStore.mutate({ id: storeId, ...values })),
+  );
   const isFirstStore = stores.every((store) => store.id === storeId);
   const signOutAction = {
     icon: 'log-out-outline',
@@ -49,11 +50,7 @@ export function StoreSetupScreen({ navigation }) {
   const footer = (
     <>
       <ErrorBanner error={createStore.error} />
-      <Button
-        title={t('stores.create')}
-        loading={createStore.isPending}
-        onPress={handleSubmit(confirmation.submitValues)}
-      />
+      <Button title={t('stores.create')} loading={createStore.isPending} onPress={submitStore} />
     </>
   );
 
@@ -89,7 +86,7 @@ export function StoreSetupScreen({ navigation }) {
           />
         </ListCard>
       )}
-      <Dialog {...confirmation.dialogProps} />
+      <Dialog {...dialogProps} message={t('stores.checksumMessage')} />
       <DiscardChangesDialog when={formState.isDirty && !isLeaving} />
       <SignOutDialog visible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </Screen>
