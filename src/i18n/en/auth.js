@@ -7,8 +7,12 @@ export default {
   },
   continueWithGoogle: 'Continue with Google',
   sessionExpired: 'Please sign in again. Your issued invoices are safe.',
+  pendingInvite: 'Sign in to accept your invite.',
+  skipInvite: 'Skip',
   signOutTitle: 'Sign out?',
   signOutMessage: 'The cart and any held sales on this phone will be cleared.',
+  signOutStockDrafts:
+    'An unfinished purchase, stock count or transfer on this phone will be deleted.',
   signOutOffline: "You're offline. Signing in again needs a connection.",
   unsentTitle_one: "1 invoice hasn't been sent",
   unsentTitle_other: "{{count}} invoices haven't been sent",

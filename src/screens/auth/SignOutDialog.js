@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
+import { useHasStockDrafts } from '../../hooks/useHasStockDrafts';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsentCount } from '../../hooks/useQueue';
 import { useSession } from '../../hooks/useSession';
@@ -11,6 +12,7 @@ export function SignOutDialog({ visible, onClose }) {
   const session = useSession();
   const isOnline = useIsOnline();
   const unsentCount = useUnsentCount();
+  const hasStockDrafts = useHasStockDrafts();
   const signOut = useMutation({ mutationFn: session.signOut });
 
   return (
@@ -32,6 +34,9 @@ export function SignOutDialog({ visible, onClose }) {
           title={t('auth.unsentTitle', { count: unsentCount })}
           message={t('auth.unsentMessage', { count: unsentCount })}
         />
+      )}
+      {hasStockDrafts && (
+        <Banner tone="warning" icon="cube-outline" message={t('auth.signOutStockDrafts')} />
       )}
       {!isOnline && (
         <Banner tone="neutral" icon="cloud-offline-outline" message={t('auth.signOutOffline')} />
