@@ -78,6 +78,7 @@ export default {
       mismatch: "That isn't a donation code",
     },
   },
+  donationHint: 'A donated invoice has no carrier or tax ID.',
   scanBuyerHint: "Point at the buyer's barcode",
   taxIdDoubtTitle: 'Check the tax ID',
   taxIdDoubtMessage:

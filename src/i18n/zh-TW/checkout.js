@@ -75,6 +75,7 @@ export default {
       mismatch: '這不是捐贈碼',
     },
   },
+  donationHint: '捐贈的發票不能使用載具或統一編號。',
   scanBuyerHint: '請對準顧客出示的條碼',
   taxIdDoubtTitle: '請核對統一編號',
   taxIdDoubtMessage: '{{taxId}} 可能輸入錯誤。發票開立後就無法更改，請向顧客確認。',

@@ -67,6 +67,7 @@ function BuyerField({ cart, field, errorCodes }) {
       errorCodes={errorCodes}
       label={t(`checkout.buyerFields.${field}.label`)}
       placeholder={t(`checkout.buyerFields.${field}.placeholder`)}
+      hint={field === 'donationCode' && t('checkout.donationHint')}
       keyboardType={field === 'carrier' ? 'ascii-capable' : 'number-pad'}
       autoCapitalize="characters"
       autoCorrect={false}

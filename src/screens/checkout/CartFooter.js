@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { FooterHint } from '../../components/FooterHint';
 import { isCartEmpty } from '../../state/cart';
 import { evaluateCartLines } from '../../state/evaluateCart';
 import { formatMoney } from '../../utils/formatNumber';
-import { FooterHint } from './FooterHint';
 import { FrequentProductChips } from './FrequentProductChips';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
@@ -56,9 +56,10 @@ function NextButton({ cart, isBlocked }) {
   return (
     <>
       {!isValid && (
-        <FooterHint color="error">
-          {t(hasUnlistedError ? 'checkout.checkUnlistedSale' : `errors.${errorCodes.lines}`)}
-        </FooterHint>
+        <FooterHint
+          color="error"
+          text={t(hasUnlistedError ? 'checkout.checkUnlistedSale' : `errors.${errorCodes.lines}`)}
+        />
       )}
       <Button
         title={`${t('common.next')} · ${t('checkout.itemCount', { count: itemCount })}`}

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { useServices } from '../../context/ServicesContext';
 import { useCart, useLastInvoice, useSaleCount } from '../../hooks/useCart';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSaleReadiness } from '../../hooks/useNumbers';
 import { useCurrentShift } from '../../hooks/useShifts';
 import { isCartEmpty } from '../../state/cart';
@@ -20,7 +20,8 @@ import { UnlistedSaleCard } from './UnlistedSaleCard';
 export function CartScreen() {
   const readiness = useSaleReadiness();
   const saleCount = useSaleCount();
-  useScreenAwake();
+  // This screen stays mounted below the later steps, so the lock covers all of checkout.
+  useKeepAwake();
   // Loads the open shift now, so that Step 3 has it without waiting for the network.
   useCurrentShift();
 
@@ -84,16 +85,4 @@ function CartStep({ readiness }) {
       <ClearCartDialog visible={openOverlay === 'clear'} onClose={closeOverlay} />
     </CheckoutStep>
   );
-}
-
-/** This screen stays mounted below the later steps, so the lock covers all of checkout. */
-function useScreenAwake() {
-  const { keepAwake } = useServices();
-
-  useEffect(() => {
-    keepAwake.activate();
-    return () => {
-      keepAwake.deactivate();
-    };
-  }, [keepAwake]);
 }

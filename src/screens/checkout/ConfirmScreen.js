@@ -63,12 +63,11 @@ function SaleDetails({ sale, total }) {
           value={sale[field]}
         />
       ))}
-      {changeDue === null ? (
-        <ValueRow
-          label={t('checkout.payment')}
-          value={t(`invoices.paymentMethods.${paymentMethod}`)}
-        />
-      ) : (
+      <ValueRow
+        label={t('checkout.payment')}
+        value={t(`invoices.paymentMethods.${paymentMethod}`)}
+      />
+      {changeDue !== null && (
         <>
           <ValueRow label={t('checkout.cashReceived')} value={formatMoney(cashReceived)} />
           <ValueRow label={t('checkout.change')} value={formatMoney(changeDue)} color="success" />

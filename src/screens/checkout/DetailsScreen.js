@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { FooterHint } from '../../components/FooterHint';
 import { HeroAmount } from '../../components/HeroAmount';
 import { useCart, useCartEvaluation } from '../../hooks/useCart';
 import { formatMoney } from '../../utils/formatNumber';
 import { BuyerCard } from './BuyerCard';
 import { CheckoutStep } from './CheckoutStep';
 import { DiscountCard } from './DiscountCard';
-import { FooterHint } from './FooterHint';
 import { PaymentCard } from './PaymentCard';
 
 export function DetailsScreen({ navigation }) {
@@ -40,7 +40,7 @@ export function DetailsScreen({ navigation }) {
       : t('checkout.itemCount', { count: itemCount });
   const footer = (
     <>
-      {!isValid && <FooterHint>{t('checkout.checkFields')}</FooterHint>}
+      {!isValid && <FooterHint text={t('checkout.checkFields')} />}
       <Button title={t('common.next')} disabled={!isValid} onPress={handleNext} />
     </>
   );

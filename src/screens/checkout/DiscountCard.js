@@ -27,7 +27,7 @@ export function DiscountCard({ cart, discount, errorCodes }) {
   ];
 
   return (
-    <Card style={styles.card}>
+    <Card gap="xs" style={styles.card}>
       <Row wrap>
         <Text variant="bodyStrong" style={styles.title}>
           {title}
@@ -42,16 +42,20 @@ export function DiscountCard({ cart, discount, errorCodes }) {
         <CartTextField
           cart={cart}
           name="discountValue"
-          errorCodes={errorCodes}
           aria-label={t('checkout.discount')}
           prefix={!isPercent && '$'}
           suffix={isPercent && t('checkout.percentSuffix')}
           placeholder="0"
           keyboardType={isPercent ? 'decimal-pad' : 'number-pad'}
           textAlign="right"
-          style={styles.field(hasError)}
+          style={styles.field}
         />
       </Row>
+      {hasError && (
+        <Text variant="small" color="error" align="right" aria-live="polite">
+          {t(`errors.${errorCodes.discountValue}`)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -60,6 +64,5 @@ const styles = StyleSheet.create((theme) => ({
   card: { paddingVertical: theme.spacing.md },
   title: { marginRight: 'auto' },
   types: { width: 2 * theme.sizes.input },
-  // An error message needs the card's whole width.
-  field: (hasError) => ({ flexGrow: 1, flexBasis: hasError ? '100%' : FIELD_MIN_WIDTH }),
+  field: { flexGrow: 1, flexBasis: FIELD_MIN_WIDTH },
 }));

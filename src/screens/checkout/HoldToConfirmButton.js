@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { Dialog } from '../../components/Dialog';
+import { FooterHint } from '../../components/FooterHint';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { sizes, TRANSITION_DURATION_MS } from '../../styles/tokens';
-import { FooterHint } from './FooterHint';
 
 const CONFIRM_HOLD_DURATION_MS = 1000;
 const BUTTON_HEIGHT = 68;
@@ -88,7 +88,7 @@ export function HoldToConfirmButton({ dialogTitle, hint, onConfirm }) {
           {t('checkout.holdToConfirm')}
         </Text>
       </Pressable>
-      <FooterHint>{hint ?? t('checkout.holdInstruction')}</FooterHint>
+      <FooterHint text={hint ?? t('checkout.holdInstruction')} />
       <Dialog
         visible={isDialogVisible}
         icon="receipt-outline"

@@ -19,7 +19,7 @@ const COMMON_REASON_KEYS = {
 export function CashMoveSheet({ shiftId, direction, onClose }) {
   const { t } = useTranslation();
   const { mutate, isPending, error } = useAddCashMove(shiftId);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(cashMoveSchema),
     defaultValues: { direction, amount: '', reason: '' },
   });
@@ -29,6 +29,7 @@ export function CashMoveSheet({ shiftId, direction, onClose }) {
   return (
     <BottomSheet
       visible
+      isDirty={formState.isDirty}
       title={t(`shifts.directions.${direction}`)}
       footer={<Button title={t('common.save')} loading={isPending} onPress={submitForm} />}
       onClose={onClose}

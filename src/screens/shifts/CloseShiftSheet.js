@@ -14,7 +14,7 @@ export function CloseShiftSheet({ shiftId, onShiftClosed, onClose }) {
   const { mutate, isPending, error } = useCloseShift(shiftId);
   const pendingCount = useUnsentShiftEntries(shiftId, 'pending').length;
   const failedCount = useUnsentShiftEntries(shiftId, 'failed').length;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(shiftClosingSchema),
     defaultValues: { countedCash: '' },
   });
@@ -29,6 +29,7 @@ export function CloseShiftSheet({ shiftId, onShiftClosed, onClose }) {
   return (
     <BottomSheet
       visible
+      isDirty={formState.isDirty}
       title={t('shifts.closeShift')}
       footer={<Button title={t('shifts.confirmClose')} loading={isPending} onPress={submitForm} />}
       onClose={onClose}

@@ -4,13 +4,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
+import { FooterHint } from '../../components/FooterHint';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentShift, useShifts } from '../../hooks/useShifts';
-import { FooterHint } from '../checkout/FooterHint';
 import { CloseShiftSheet } from './CloseShiftSheet';
 import { OpenShiftOverview } from './OpenShiftOverview';
 import { OpenShiftSheet } from './OpenShiftSheet';
@@ -38,7 +38,7 @@ export function ShiftScreen({ navigation }) {
   );
   const footer = (
     <>
-      {!isOnline && <FooterHint>{t('shifts.needsConnection')}</FooterHint>}
+      {!isOnline && <FooterHint text={t('shifts.needsConnection')} />}
       <Button
         title={t(currentShift ? 'shifts.closeShift' : 'shifts.openShift')}
         disabled={!isOnline}

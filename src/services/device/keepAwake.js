@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'checkout';
+const TAG = 'palmtill';
 
 // Android rejects both calls once the activity is destroyed, which also releases the lock.
 function ignoreFailure() {}

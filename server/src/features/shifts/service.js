@@ -1,8 +1,8 @@
 import { buildShiftReport, cashMoveSchema } from '@palmtill/domain';
+import { loadPage } from '../../db/pagination.js';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
-import { loadPage } from '../stock/pagination.js';
 import {
   findOpenShiftId,
   findShiftRow,

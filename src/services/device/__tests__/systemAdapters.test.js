@@ -38,8 +38,8 @@ test('keepAwake releases the lock that it acquired', async () => {
   await keepAwake.activate();
   await keepAwake.deactivate();
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('checkout');
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('checkout');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('palmtill');
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('palmtill');
 });
 
 test('systemSettings opens the settings page of the app', async () => {
