@@ -11,6 +11,10 @@ import { useLocalInvoice, useLocalInvoices } from './useQueue';
 import { useStoreInfiniteQuery, useStoreQuery } from './useStoreQuery';
 import { useUploadPolling } from './useUploadPolling';
 
+function hasPendingUpload(documents) {
+  return documents.some(({ uploadState }) => uploadState === 'pending');
+}
+
 function compareNewestFirst(a, b) {
   return a.issuedAt + a.number < b.issuedAt + b.number ? 1 : -1;
 }
@@ -39,7 +43,9 @@ export function useInvoiceList({ from, to, search, limit }) {
     queryFn: (api, { pageParam }) => api.invoices.listInvoices({ ...params, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchInterval: useUploadPolling(({ pages }) => pages.flatMap((page) => page.items)),
+    refetchInterval: useUploadPolling(({ pages }) =>
+      pages.some((page) => hasPendingUpload(page.items)),
+    ),
     persist: !search,
   });
 
@@ -65,7 +71,9 @@ export function useInvoice(invoiceId) {
     queryFn: (api) => api.invoices.getInvoice(invoiceId),
     enabled: !localInvoice?.isQueued,
     staleTime: 0,
-    refetchInterval: useUploadPolling((invoice) => [invoice, ...invoice.allowances]),
+    refetchInterval: useUploadPolling((invoice) =>
+      hasPendingUpload([invoice, ...invoice.allowances]),
+    ),
   });
   return { data: data ?? localInvoice, error, isError, refetch };
 }

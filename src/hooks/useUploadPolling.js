@@ -4,7 +4,7 @@ import { useState } from 'react';
 const MIN_INTERVAL_MS = 2000;
 const MAX_INTERVAL_MS = 60_000;
 
-function createIntervalSelector(listDocuments) {
+function createIntervalSelector(hasPendingUpload) {
   let lastData;
   let changedAtMs;
 
@@ -14,19 +14,17 @@ function createIntervalSelector(listDocuments) {
       lastData = data;
       changedAtMs = dataUpdatedAt;
     }
-    const isPending =
-      data && listDocuments(data).some(({ uploadState }) => uploadState === 'pending');
-    if (!isPending) return false;
+    if (!data || !hasPendingUpload(data)) return false;
     const unchangedMs = Math.max(dataUpdatedAt, errorUpdatedAt) - changedAtMs;
     return Math.min(Math.max(unchangedMs / 5, MIN_INTERVAL_MS), MAX_INTERVAL_MS);
   };
 }
 
 /**
- * Returns a `refetchInterval` that polls while the screen is focused and `listDocuments(data)` has
- * a pending upload. An upload can take hours, so the interval grows while nothing changes.
+ * Returns a `refetchInterval` that polls while the screen is focused and `hasPendingUpload(data)`.
+ * An upload can take hours, so the interval grows while nothing changes.
  */
-export function useUploadPolling(listDocuments) {
-  const [getPollIntervalMs] = useState(() => createIntervalSelector(listDocuments));
+export function useUploadPolling(hasPendingUpload) {
+  const [getPollIntervalMs] = useState(() => createIntervalSelector(hasPendingUpload));
   return useIsFocused() && getPollIntervalMs;
 }

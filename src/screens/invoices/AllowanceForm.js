@@ -9,13 +9,13 @@ import { FooterHint } from '../../components/FooterHint';
 import { Screen } from '../../components/Screen';
 import { ValueRow } from '../../components/ValueRow';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSuccessEffect } from '../../hooks/useSuccessEffect';
 import { useToast } from '../../hooks/useToast';
 import { formatMoney } from '../../utils/formatNumber';
 import { AllowanceLineList } from './AllowanceLineList';
 import { AllowanceLines } from './AllowanceLines';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 import { useAllowanceForm } from './useAllowanceForm';
-import { useSuccessEffect } from './useSuccessEffect';
 
 export function AllowanceForm({ invoice, mutation }) {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ import { FooterHint } from '../../components/FooterHint';
 import { Screen } from '../../components/Screen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePrintStatus } from '../../hooks/usePrinter';
+import { useSuccessEffect } from '../../hooks/useSuccessEffect';
 import { useToast } from '../../hooks/useToast';
 import { formatMoney } from '../../utils/formatNumber';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 import { useReissueInvoice } from './useReissueInvoice';
-import { useSuccessEffect } from './useSuccessEffect';
 import { useVoidReasonForm, VoidReasonField } from './VoidReasonField';
 
 const PRESET_KEYS = ['saleCancelled', 'goodsReturned', 'wrongItems', 'wrongAmount', 'wrongTaxId'];
