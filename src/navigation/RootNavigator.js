@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useUnistyles } from 'react-native-unistyles';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../hooks/useSession';
+import { useStoreRemovalNotice } from '../hooks/useStoreRemovalNotice';
 import { listAccessibleRoutes } from './routeAccess';
 import { routes } from './routes';
 import { getScreenOptions } from './screenOptions';
@@ -13,9 +14,14 @@ import { SideMenu } from './SideMenu';
 
 const Stack = createStackNavigator();
 
-const PATH_BY_ROUTE_NAME = Object.fromEntries(
-  routes.filter((route) => route.path).map((route) => [route.name, route.path]),
-);
+function buildLinkingOptions(scheme, accessibleRoutes) {
+  const linkedRoutes = accessibleRoutes.filter((route) => route.path);
+  const screens = Object.fromEntries(linkedRoutes.map((route) => [route.name, route.path]));
+  return {
+    prefixes: [`${scheme}://`],
+    config: { initialRouteName: accessibleRoutes[0].name, screens },
+  };
+}
 
 export function RootNavigator({ onReady }) {
   const { config } = useServices();
@@ -23,15 +29,12 @@ export function RootNavigator({ onReady }) {
   const navigationTheme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   const accessibleRoutes = listAccessibleRoutes(routes, { isSignedIn, store });
-  const linking = {
-    prefixes: [`${config.scheme}://`],
-    config: { initialRouteName: accessibleRoutes[0].name, screens: PATH_BY_ROUTE_NAME },
-  };
+  useStoreRemovalNotice();
 
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={linking}
+      linking={buildLinkingOptions(config.scheme, accessibleRoutes)}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >

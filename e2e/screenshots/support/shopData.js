@@ -2,10 +2,9 @@ import {
   MAX_CATEGORY_NAME_LENGTH,
   MAX_OPENING_STOCK,
   MAX_PRODUCT_NAME_LENGTH,
+  MAX_STORE_NAME_LENGTH,
   MAX_UNIT_PRICE,
 } from '@palmtill/domain';
-
-const MAX_STORE_NAME_LENGTH = 60;
 
 const PRODUCTS = [
   { en: 'Oolong Tea', zh: '烏龍茶', categoryIndex: 0, price: 50, cost: 22, stock: 40 },
