@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICON_BY_TONE = {
   info: 'information-circle-outline',
@@ -13,6 +14,8 @@ const ICON_BY_TONE = {
 };
 
 export function Banner({ tone = 'info', icon = ICON_BY_TONE[tone], title, message, action }) {
+  useAnnouncement(tone === 'error' && (title ?? message));
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

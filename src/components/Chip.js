@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MAX_CHIP_WIDTH = 240;
+const MAX_LABEL_WIDTH = 200;
 
 /** A `compact` chip has little padding, for a `ChipRow` that stretches it. */
 export function Chip({ label, icon, selected, compact = false, ...touchableProps }) {
@@ -30,11 +30,10 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: theme.spacing.xs,
-    maxWidth: MAX_CHIP_WIDTH,
     minHeight: theme.sizes.touchTarget,
     paddingHorizontal: compact ? theme.spacing.xs : theme.spacing.lg,
     borderRadius: theme.radius.pill,
     backgroundColor: selected ? theme.colors.primary : theme.colors.fill,
   }),
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: MAX_LABEL_WIDTH },
 }));

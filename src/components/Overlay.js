@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,13 +22,26 @@ export function Overlay({ justify, onClose, children }) {
     progress.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
   }, [progress]);
 
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <OverlayWindow onClose={onClose}>
       <Animated.View style={[FILL_STYLE, fadeStyle]} onAccessibilityEscape={onClose}>
         <View style={styles.backdrop}>
           <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
             <View style={styles.container(justify, insets.top)}>
-              <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={handleBackdropPress}
+                style={styles.dismissArea}
+              />
               <Animated.View style={[PANEL_STYLE, slideStyle]}>{children}</Animated.View>
             </View>
           </KeyboardAvoidingView>

@@ -9,6 +9,7 @@ export function ProgressBar({ value, label }) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Column } from './Column';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * `onChangeText` must store the text as typed: rewriting it interrupts Chinese input methods
@@ -27,6 +28,7 @@ export function TextField({
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const helpText = error || hint;
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -46,6 +48,7 @@ export function TextField({
         {Boolean(prefix) && <Text color="textSecondary">{prefix}</Text>}
         <TextInput
           aria-label={inputProps.accessibilityLabel ?? label}
+          accessibilityHint={helpText || undefined}
           editable={editable}
           // Gives the iOS number pad, which has no return key, a Done button.
           returnKeyType="done"
