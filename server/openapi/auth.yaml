@@ -54,6 +54,10 @@ components:
           description: The text whose SHA-256, in hexadecimal, is the ID token's nonce.
         installationId: { $ref: './common.yaml#/components/schemas/Id' }
         deviceName: { type: string, maxLength: 255 }
+        inviteCode:
+          type: string
+          maxLength: 500
+          description: An invite to accept. If it is refused, so is the sign-in.
     SignInResult:
       type: object
       additionalProperties: false
@@ -61,6 +65,10 @@ components:
       properties:
         token: { type: string }
         firstSignIn: { type: boolean }
+        joinedStoreId:
+          type: string
+          format: uuid
+          description: The store of the request's inviteCode.
         user: { $ref: '#/components/schemas/User' }
         stores:
           type: array

@@ -1,10 +1,11 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { decodeJwt, errors, SignJWT, UnsecuredJWT } from 'jose';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { buildIdentity, signIdToken } from '../../dev/fakeGoogle.js';
 import { verifyGoogleIdToken } from '../../src/features/auth/googleIdToken.js';
 import { createLogger } from '../../src/logger.js';
 import { createOwner } from '../factories/accounts.js';
+import { createTestInvite } from '../factories/invites.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer({ logger: createLogger({ level: 'silent' }) });
@@ -48,6 +49,17 @@ test('a user whose Google address changed keeps their account', async () => {
   const response = await postSignIn(credentials);
 
   expect(response.body.user).toMatchObject({ id: owner.user.id, email: 'renamed@example.com' });
+});
+
+test('a changed Google address shows in the staff list', async () => {
+  const owner = await createOwner(server);
+
+  await postSignIn(
+    await createCredentials({ email: 'lin@example.com' }, buildIdentity(owner.user)),
+  );
+
+  const response = await owner.client.get('/staff');
+  expect(response.body.members).toMatchObject([{ email: 'lin@example.com' }]);
 });
 
 test("another Google subject with an owner's address does not get their stores", async () => {
@@ -122,4 +134,39 @@ test("a timeout of Google's keys is reported as temporary", async () => {
   const response = await postSignIn(await createCredentials()).expect(503);
 
   expect(response.body.code).toBe('SERVICE_UNAVAILABLE');
+});
+
+describe('with an invite code', () => {
+  async function postInviteSignIn(identity, { code }) {
+    return postSignIn({ ...(await createCredentials({}, identity)), inviteCode: code });
+  }
+
+  test('a user who has a store also joins the inviting one', async () => {
+    const { user } = await createOwner(server);
+    const inviter = await createOwner(server);
+    const invite = await createTestInvite(server, inviter, user.email);
+
+    const response = await postInviteSignIn(buildIdentity(user), invite);
+
+    expect(response.body).toMatchObject({
+      joinedStoreId: inviter.store.id,
+      stores: [{ role: 'owner' }, { role: 'cashier' }],
+    });
+  });
+
+  test('a new user joins once', async () => {
+    const invite = await createTestInvite(server, await createOwner(server));
+
+    const response = await postInviteSignIn(buildIdentity({ email: invite.email }), invite);
+
+    expect(response.body.stores).toMatchObject([{ role: 'cashier' }]);
+  });
+
+  test('another Google account is not signed in', async () => {
+    const invite = await createTestInvite(server, await createOwner(server));
+
+    const response = await postInviteSignIn(buildIdentity(), invite);
+
+    expect(response.body.code).toBe('INVITE_EMAIL_MISMATCH');
+  });
 });

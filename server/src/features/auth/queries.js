@@ -11,10 +11,16 @@ export function insertUser(db, { subject, email, name }, now) {
   );
 }
 
+/** Saves Google's current address and name, the address also in the user's memberships. */
 export function updateUser(db, { subject, email, name }) {
   return queryRow(
     db,
-    `UPDATE users SET email = $2, name = $3 WHERE google_subject = $1 RETURNING id, name, email`,
+    `WITH updated_user AS (
+       UPDATE users SET email = $2, name = $3 WHERE google_subject = $1 RETURNING id, name, email
+     ), updated_members AS (
+       UPDATE members SET email = $2 WHERE user_id = (SELECT id FROM updated_user) AND email <> $2
+     )
+     SELECT id, name, email FROM updated_user`,
     [subject, email, name],
   );
 }

@@ -1,5 +1,5 @@
 import { withTransaction } from '../../db/transaction.js';
-import { acceptOpenInvites } from '../invites/acceptance.js';
+import { acceptInviteCode, acceptOpenInvites } from '../invites/acceptance.js';
 import { listUserStores } from '../stores/queries.js';
 import { verifyGoogleIdToken } from './googleIdToken.js';
 import { deleteSession, insertUser, updateUser, upsertDevice } from './queries.js';
@@ -7,23 +7,27 @@ import { startSession } from './sessions.js';
 
 // An invite link cannot carry its code through the app's installation, so a user with no store
 // joins by address. Anyone who already has a store must accept with the code.
-async function listOrJoinStores(db, user, now) {
+async function joinFirstStores(db, user, now) {
   const stores = await listUserStores(db, user.id);
-  if (stores.length > 0) return stores;
-  await acceptOpenInvites(db, user, now);
-  return listUserStores(db, user.id);
+  if (stores.length === 0) await acceptOpenInvites(db, user, now);
 }
 
 /** Signs in a verified `identity` on a device, creating the user and the device where needed. */
-export function signInIdentity({ pool, clock }, identity, { installationId, deviceName }) {
+export function signInIdentity(
+  { pool, clock },
+  identity,
+  { installationId, deviceName, inviteCode },
+) {
   const now = clock.now();
   return withTransaction(pool, async (db) => {
     const newUser = await insertUser(db, identity, now);
     const user = newUser ?? (await updateUser(db, identity));
     const device = await upsertDevice(db, { installationId, deviceName });
     const token = await startSession(db, { userId: user.id, deviceId: device.id, now });
-    const stores = await listOrJoinStores(db, user, now);
-    return { token, firstSignIn: newUser !== null, user, stores };
+    await joinFirstStores(db, user, now);
+    const joinedStore = inviteCode ? await acceptInviteCode(db, user, inviteCode, now) : null;
+    const stores = await listUserStores(db, user.id);
+    return { token, firstSignIn: newUser !== null, joinedStoreId: joinedStore?.id, user, stores };
   });
 }
 

@@ -24,17 +24,24 @@ export async function acceptOpenInvites(db, user, now) {
   for (const invite of invites) await joinStore(db, invite, user.id);
 }
 
-/** Returns the joined store. A used code returns it again, but readmits no removed member. */
-export async function acceptInvite({ pool, clock }, { userId }, input) {
-  const { code } = parseInput(inviteCodeSchema, input);
-  return withTransaction(pool, async (db) => {
-    const invite = await lockInviteByCode(db, hashSecret(code));
-    if (invite?.acceptedBy !== userId) {
-      assertAcceptable(invite, await findUser(db, userId), clock.now());
-      await joinStore(db, invite, userId);
-    }
-    const store = await findUserStore(db, userId, invite.storeId);
-    if (!store) throw new ApiError('INVITE_NOT_FOUND');
-    return store;
-  });
+/**
+ * Accepts the invite of a typed code or a pasted link inside the caller's transaction, and returns
+ * its store. A used code returns the store again, but readmits no removed member.
+ */
+export async function acceptInviteCode(db, user, codeText, now) {
+  const { code } = parseInput(inviteCodeSchema, { code: codeText });
+  const invite = await lockInviteByCode(db, hashSecret(code));
+  if (invite?.acceptedBy !== user.id) {
+    assertAcceptable(invite, user, now);
+    await joinStore(db, invite, user.id);
+  }
+  const store = await findUserStore(db, user.id, invite.storeId);
+  if (!store) throw new ApiError('INVITE_NOT_FOUND');
+  return store;
+}
+
+export function acceptInvite({ pool, clock }, { userId }, { code }) {
+  return withTransaction(pool, async (db) =>
+    acceptInviteCode(db, await findUser(db, userId), code, clock.now()),
+  );
 }
