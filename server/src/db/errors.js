@@ -3,7 +3,19 @@ import pg from 'pg';
 const DATA_EXCEPTION_CLASS = '22';
 // Connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_CLASSES = ['08', '40', '53', '57'];
-const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+const NETWORK_ERROR_CODES = [
+  'EAI_AGAIN',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+];
+// pg gives no code to a closed connection or to a timeout while waiting for one.
+const CONNECTION_ERROR_PATTERN =
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
 function getSqlStateClass(error) {
   return error instanceof pg.DatabaseError ? error.code.slice(0, 2) : null;
@@ -22,6 +34,8 @@ export function isDataException(error) {
 /** Whether repeating the same request later can succeed. */
 export function isTransientFailure(error) {
   return (
-    TRANSIENT_CLASSES.includes(getSqlStateClass(error)) || NETWORK_ERROR_CODES.includes(error.code)
+    TRANSIENT_CLASSES.includes(getSqlStateClass(error)) ||
+    NETWORK_ERROR_CODES.includes(error.code) ||
+    CONNECTION_ERROR_PATTERN.test(error.message)
   );
 }

@@ -5,7 +5,9 @@ export async function withTransaction(pool, callback) {
   try {
     await client.query('BEGIN');
     const result = await callback(client);
-    await client.query('COMMIT');
+    const { command } = await client.query('COMMIT');
+    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and reports no error.
+    if (command !== 'COMMIT') throw new Error('callback ignored a failed statement');
     return result;
   } catch (error) {
     try {

@@ -31,7 +31,7 @@ export function handleError(error, request, response, next) {
   if (response.headersSent) return next(error);
 
   const { status, code, message, details } = toApiError(error, request);
-  // The request logger reads the cause from response.err.
-  if (status >= 500) response.err = error;
+  // The request logger reads the cause from response.err. A data exception can be our own fault.
+  if (status >= 500 || isDataException(error)) response.err = error;
   return response.status(status).type('json').json({ code, message, details });
 }

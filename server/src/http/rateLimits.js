@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { rateLimit } from 'express-rate-limit';
 import { ApiError } from '../errors/ApiError.js';
 
-export const INVITE_LIMIT_PER_HOUR = 50;
+const INVITE_LIMIT_PER_HOUR = 50;
 
 const SHARED_OPTIONS = {
   standardHeaders: true,

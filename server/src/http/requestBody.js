@@ -1,16 +1,17 @@
+import { MAX_TABLE_FILE_BYTES } from '@palmtill/domain';
 import express from 'express';
 import { ApiError } from '../errors/ApiError.js';
 
-export const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
-export const MAX_FILE_BODY_BYTES = 10 * 1024 * 1024;
 export const FILE_CONTENT_TYPE = 'application/octet-stream';
+
+const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_NESTING_DEPTH = 16;
 
 export const parseJsonBody = express.json({ limit: MAX_JSON_BODY_BYTES });
 
 /** Buffers an uploaded file, unless the request is anonymous and is about to be refused. */
 export const parseFileBody = express.raw({
-  limit: MAX_FILE_BODY_BYTES,
+  limit: MAX_TABLE_FILE_BYTES,
   type: (request) => Boolean(request.session && request.is(FILE_CONTENT_TYPE)),
 });
 

@@ -1,4 +1,8 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+import { isTransientFailure } from '../../src/db/errors.js';
 import { assertMigrated } from '../../src/db/migrationStatus.js';
 import { queryRow } from '../../src/db/query.js';
 import { withTransaction } from '../../src/db/transaction.js';
@@ -27,6 +31,23 @@ test('an error rolls the transaction back', async () => {
 
   await expect(transaction).rejects.toThrow('Refused');
   expect(await findStore(server.pool, store.id)).toMatchObject({ name: 'Corner Tea' });
+});
+
+test('a transaction whose failed statement was caught does not report success', async () => {
+  const transaction = withTransaction(server.pool, (db) =>
+    Promise.allSettled([db.query('SELECT 1 / 0')]),
+  );
+
+  await expect(transaction).rejects.toThrow('callback ignored a failed statement');
+});
+
+test('a connection that the database host closes is a transient failure', async () => {
+  const listener = createServer((socket) => socket.resume().end()).listen(0, '127.0.0.1');
+  onTestFinished(() => listener.close());
+  await once(listener, 'listening');
+  const client = new pg.Client({ host: '127.0.0.1', port: listener.address().port, user: 'test' });
+
+  await expect(client.connect()).rejects.toSatisfy(isTransientFailure);
 });
 
 test('the pool recovers from a connection that is dropped inside a transaction', async () => {

@@ -100,6 +100,15 @@ describe('the log', () => {
     expect(line).not.toContain(owner.token);
   });
 
+  test('has the cause of a value that PostgreSQL refused', async () => {
+    const error = await server.pool.query('SELECT 1 / 0').catch((cause) => cause);
+    vi.spyOn(server.pool, 'query').mockRejectedValue(error);
+
+    const line = await captureLogLine(server.client.get('/health'));
+
+    expect(JSON.parse(line).err).toMatchObject({ code: '22012' });
+  });
+
   test("has a failure's cause but not the row that PostgreSQL attached", async () => {
     const error = Object.assign(new Error('check violated'), { detail: 'Failing row: 6647A889' });
     vi.spyOn(server.pool, 'query').mockRejectedValue(error);
