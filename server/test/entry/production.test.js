@@ -55,6 +55,16 @@ describe('src/main.js', () => {
     return directory;
   }
 
+  /** Rejects with the server's error output if it exits before it listens. */
+  async function waitForPort(child) {
+    const errorOutput = readText(child.stderr);
+    for await (const line of createInterface(child.stdout)) {
+      const { msg, port } = JSON.parse(line);
+      if (msg === 'Listening') return port;
+    }
+    throw new Error(`The server exited during start-up: ${await errorOutput}`);
+  }
+
   test('exits with one line when it has no configuration', async () => {
     const child = spawnServer({});
 
@@ -73,9 +83,7 @@ describe('src/main.js', () => {
       TURNKEY_DIRECTORY: createTemporaryDirectory(),
       PORT: '0',
     });
-    child.stderr.pipe(process.stderr);
-    const [firstLogLine] = await once(createInterface(child.stdout), 'line');
-    const response = await fetch(`http://127.0.0.1:${JSON.parse(firstLogLine).port}/health`);
+    const response = await fetch(`http://127.0.0.1:${await waitForPort(child)}/health`);
 
     child.kill('SIGTERM');
 
