@@ -1,7 +1,7 @@
 import { CUSTOMS_CLEARANCE_MARKS, ZERO_TAX_RATE_REASONS } from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
+import { FormSelectField } from '../../components/FormSelectField';
 import { FormTextField } from '../../components/FormTextField';
-import { FormSelectField } from './FormSelectField';
 
 /** The seller's fields that the government requires for `taxType`. */
 export function BusinessFields({ control, taxType }) {
@@ -14,6 +14,7 @@ export function BusinessFields({ control, taxType }) {
         control={control}
         name={name}
         label={t(`stores.${name}.label`)}
+        placeholder={t('stores.choose')}
         options={options}
       />
     );

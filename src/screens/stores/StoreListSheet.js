@@ -1,7 +1,7 @@
 import { MAX_STORE_COUNT } from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceList } from '../../components/ChoiceList';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 
@@ -16,23 +16,15 @@ export function StoreListSheet({
 }) {
   const { t } = useTranslation();
   const isAtLimit = stores.filter((store) => store.role === 'owner').length >= MAX_STORE_COUNT;
+  const options = stores.map(({ id, name, role, taxId }) => ({
+    value: id,
+    label: name,
+    hint: t('stores.roleAndTaxId', { role: t(`staff.roles.${role}`), taxId }),
+  }));
 
   return (
     <BottomSheet visible={visible} title={t('stores.listTitle')} onClose={onClose}>
-      <ListCard>
-        {stores.map((store) => (
-          <ChoiceRow
-            key={store.id}
-            title={store.name}
-            subtitle={t('stores.roleAndTaxId', {
-              role: t(`staff.roles.${store.role}`),
-              taxId: store.taxId,
-            })}
-            selected={store.id === activeStoreId}
-            onPress={() => onSelect(store.id)}
-          />
-        ))}
-      </ListCard>
+      <ChoiceList options={options} value={activeStoreId} onChange={onSelect} />
       <ListCard>
         <ListRow
           icon="add-circle-outline"
