@@ -7,7 +7,8 @@ const DECIMAL_PATTERN = /^[+\-−]?[\d,]*\.\d+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 const ISO_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]*|N\/A|NULL)$/i;
-const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:DIV\/0|NULL|NUM|REF|VALUE)!)$/;
+const FORMULA_ERROR_PATTERN =
+  /^#(?:N\/A|NAME\?|GETTING_DATA|(?:BLOCKED|BUSY|CALC|CONNECT|DIV\/0|ERROR|FIELD|NULL|NUM|REF|SPILL|UNKNOWN|VALUE)!)$/;
 const TOTAL_LABEL_PATTERN = /^(?:合計|總計|小計|(?:grand |sub)?total)[:：]?$/i;
 
 const TRUE_WORDS = ['是', '有', 'y', 'yes', 'true', '1', 'v', '✓'];
@@ -23,6 +24,7 @@ function normalizeCell(text) {
 export function parseIntegerCell(text) {
   const normalizedText = normalizeCell(text);
   if (!normalizedText) return { value: null };
+  if (FORMULA_ERROR_PATTERN.test(text)) return { errorCode: 'CELL_FORMULA_ERROR' };
   const number = normalizedText
     .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1')
     .replace(CURRENCY_PATTERN, '')
@@ -48,6 +50,7 @@ export function parseCodeCell(text) {
 export function parseBooleanCell(text) {
   const word = normalizeCell(text).toLowerCase();
   if (!word) return { value: null };
+  if (FORMULA_ERROR_PATTERN.test(text)) return { errorCode: 'CELL_FORMULA_ERROR' };
   if (TRUE_WORDS.includes(word)) return { value: true };
   return FALSE_WORDS.includes(word) ? { value: false } : { errorCode: 'CELL_NOT_BOOLEAN' };
 }

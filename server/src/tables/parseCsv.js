@@ -2,20 +2,23 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { unescapeFormula } from './formulaEscape.js';
-import { buildSheetRows } from './sheetRows.js';
+import { buildSheetRow, MAX_SHEET_ROW_COUNT } from './sheetRows.js';
 
 const ENCODINGS = ['UTF-8', 'UTF-8-SIG', 'UTF-16', 'Big5'];
 const SEPARATORS = [',', ';', '\t', '|', '，'];
 
-// Far above the row limit, because spreadsheets also save formatted blank rows.
-const MAX_LINE_COUNT = 200_000;
-const PARSE_OPTIONS = { newline: '\n', preview: MAX_LINE_COUNT, fastMode: false };
-
-function buildSheet({ data, errors }) {
-  const quoteErrorRowNumbers = new Set(errors.map((error) => error.row + 1));
-  return buildSheetRows(data, unescapeFormula).map((row) =>
-    quoteErrorRowNumbers.has(row.rowNumber) ? { ...row, hasQuoteError: true } : row,
-  );
+/** Stops one row past `MAX_SHEET_ROW_COUNT`, so that `extractTable` refuses a longer file. */
+function parseSheet(text, delimiter) {
+  const rows = [];
+  let rowNumber = 0;
+  function addRow({ data, errors }, parser) {
+    rowNumber += 1;
+    const row = buildSheetRow(rowNumber, data, unescapeFormula);
+    if (row) rows.push({ ...row, hasQuoteError: errors.length > 0 });
+    if (rows.length > MAX_SHEET_ROW_COUNT) parser.abort();
+  }
+  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step: addRow });
+  return rows;
 }
 
 /**
@@ -36,7 +39,5 @@ export function parseCsv({ bytes }) {
   const separators = SEPARATORS.filter(
     (separator) => separator === ',' || text.includes(separator),
   );
-  const results = separators.map((delimiter) => Papa.parse(text, { ...PARSE_OPTIONS, delimiter }));
-  if (results.some(({ meta }) => meta.truncated)) return { errorCode: 'FILE_TOO_MANY_ROWS' };
-  return { sheets: results.map(buildSheet) };
+  return { sheets: separators.map((separator) => parseSheet(text, separator)) };
 }

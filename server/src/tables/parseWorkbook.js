@@ -1,13 +1,15 @@
-import { unzipSync } from 'fflate';
-import officeCrypto from 'officecrypto-tool';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { buildSheetRows } from './sheetRows.js';
+import { buildSheetRow } from './sheetRows.js';
+import { convertFormulaErrorsToText, exceedsRowLimit } from './worksheetXml.js';
 
 const MAX_UNPACKED_BYTES = 100 * 1024 * 1024;
+const XML_PATH_PATTERN = /\.xml(?:\.rels)?$/;
+const WORKSHEET_PATH_PATTERN = /sheet.*\.xml$/i;
 // A spreadsheet shows 15 significant digits; further ones are the rounding error of a formula.
 const DISPLAYED_DIGIT_COUNT = 15;
 
-/** Sums the declared entry sizes. The reader inflates each entry into a buffer of that size. */
+/** Sums the declared entry sizes. Each entry is inflated into a buffer of its declared size. */
 function getUnpackedByteCount(archive) {
   let byteCount = 0;
   unzipSync(archive, {
@@ -33,15 +35,28 @@ function formatCell(cell) {
     .toWellFormed();
 }
 
+function buildSheet({ data }) {
+  return data.flatMap((cells, index) => buildSheetRow(index + 1, cells, formatCell) ?? []);
+}
+
 async function parseArchive(archive) {
   if (getUnpackedByteCount(archive) > MAX_UNPACKED_BYTES) {
     return { errorCode: 'FILE_CONTENT_TOO_LARGE' };
   }
-  const sheets = await readExcelFile(archive);
-  return { sheets: sheets.map(({ data }) => buildSheetRows(data, formatCell)) };
+  const entries = unzipSync(archive, { filter: ({ name }) => XML_PATH_PATTERN.test(name) });
+  for (const path of Object.keys(entries).filter((name) => WORKSHEET_PATH_PATTERN.test(name))) {
+    // Only ASCII markup is matched, and Latin-1 preserves every other byte.
+    const xml = Buffer.from(entries[path]).toString('latin1');
+    if (exceedsRowLimit(xml)) return { errorCode: 'FILE_TOO_MANY_ROWS' };
+    entries[path] = Buffer.from(convertFormulaErrorsToText(xml), 'latin1');
+  }
+  const sheets = await readExcelFile(zipSync(entries, { level: 0 }));
+  return { sheets: sheets.map(buildSheet) };
 }
 
 async function parseCompoundFile(bytes, password) {
+  // Loaded on first use, because it is large and most workbooks have no password.
+  const { default: officeCrypto } = await import('officecrypto-tool');
   if (!officeCrypto.isEncrypted(bytes)) return { errorCode: 'FILE_UNREADABLE' };
   if (!password) return { errorCode: 'FILE_PASSWORD_REQUIRED' };
   return parseArchive(await officeCrypto.decrypt(bytes, { password }));

@@ -1,7 +1,6 @@
 // Entry point of the child process that parseInChildProcess starts.
 
-// These bound what the server receives, over all sheets. A table's own row limit is checked there.
-const MAX_TOTAL_ROW_COUNT = 150_000;
+// Bounds what the server process receives, over all sheets.
 const MAX_TOTAL_CELL_COUNT = 2_000_000;
 
 async function parseFile(request) {
@@ -12,7 +11,6 @@ async function parseFile(request) {
 
 function limitResult(result) {
   const rows = result.sheets?.flat() ?? [];
-  if (rows.length > MAX_TOTAL_ROW_COUNT) return { errorCode: 'FILE_TOO_MANY_ROWS' };
   const cellCount = rows.reduce((count, row) => count + row.values.length, 0);
   return cellCount > MAX_TOTAL_CELL_COUNT ? { errorCode: 'FILE_CONTENT_TOO_LARGE' } : result;
 }

@@ -2,11 +2,14 @@ import { MAX_TABLE_FILE_BYTES, MAX_TABLE_ROW_COUNT } from '@palmtill/domain';
 import { ApiError } from '../errors/ApiError.js';
 import { parseCsv } from './parseCsv.js';
 import { parseInChildProcess } from './parseInChildProcess.js';
+import { createQueuedParser } from './parserQueue.js';
 
 // A compound file holds a password-protected .xlsx workbook, or the older .xls format.
 const FORMATS_BY_SIGNATURE = { '504b0304': 'zip', d0cf11e0: 'compoundFile' };
 
 const MAX_IN_PROCESS_CSV_BYTES = 64 * 1024;
+
+const enqueueParse = createQueuedParser(parseInChildProcess);
 
 /**
  * Only a small CSV file is parsed in this process. A large one would delay other requests, and a
@@ -16,7 +19,7 @@ function parseFile(bytes, password) {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
   const request = { bytes, password, format: FORMATS_BY_SIGNATURE[signature] ?? 'csv' };
   const isSmallCsv = request.format === 'csv' && bytes.length <= MAX_IN_PROCESS_CSV_BYTES;
-  return isSmallCsv ? parseCsv(request) : parseInChildProcess(request);
+  return isSmallCsv ? parseCsv(request) : enqueueParse(request);
 }
 
 /**

@@ -2,6 +2,7 @@ import { MAX_TABLE_ROW_COUNT } from '@palmtill/domain';
 import { ApiError } from '../errors/ApiError.js';
 import { findHeader } from './findHeader.js';
 import { readSheets } from './readSheets.js';
+import { MAX_SHEET_ROW_COUNT } from './sheetRows.js';
 
 function assertValidHeader(header, columns) {
   if (!header) throw new ApiError('FILE_EMPTY');
@@ -51,8 +52,10 @@ export function extractTable(sheets, { columns, maxRowCount = MAX_TABLE_ROW_COUN
     .slice(rowIndex + 1)
     .filter(({ values }) => matches.some(({ index }) => values[index]))
     .filter(({ values }) => matches.some(({ index }) => values[index] !== headers[index]));
+  if (rows.length > maxRowCount || sheet.length > MAX_SHEET_ROW_COUNT) {
+    throw new ApiError('FILE_TOO_MANY_ROWS', { maxRowCount });
+  }
   if (rows.length === 0) throw new ApiError('FILE_EMPTY');
-  if (rows.length > maxRowCount) throw new ApiError('FILE_TOO_MANY_ROWS', { maxRowCount });
 
   const hasExtraCells = createExtraCellCheck(headers.length, rows);
   const blankCells = Object.fromEntries(Object.keys(columns).map((key) => [key, '']));

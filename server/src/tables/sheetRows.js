@@ -1,9 +1,9 @@
-/** Converts a grid of cells to `{ rowNumber, values }` rows, without the blank ones. */
-export function buildSheetRows(grid, formatCell) {
-  const rows = [];
-  grid.forEach((cells, index) => {
-    const values = cells.map((cell) => formatCell(cell).trim());
-    if (values.some(Boolean)) rows.push({ rowNumber: index + 1, values });
-  });
-  return rows;
+// The limit of 20,000 table rows, with room for titles and repeated headers. The parser process
+// does not import it from the domain package, whose loading would slow the start of every parse.
+export const MAX_SHEET_ROW_COUNT = 22_000;
+
+/** Converts a row's cells to `{ rowNumber, values }`, or to null if all of them are blank. */
+export function buildSheetRow(rowNumber, cells, formatCell) {
+  const values = cells.map((cell) => formatCell(cell).trim());
+  return values.some(Boolean) ? { rowNumber, values } : null;
 }

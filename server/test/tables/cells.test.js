@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { parseBooleanCell, parseCodeCell, parseIntegerCell } from '../../src/tables/cells.js';
+import {
+  parseBooleanCell,
+  parseCodeCell,
+  parseIntegerCell,
+  parseTextCell,
+} from '../../src/tables/cells.js';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
 
@@ -68,7 +73,6 @@ describe('parseCodeCell', () => {
   test.each([
     ['4.71E+12', 'CELL_SCIENTIFIC_NOTATION'],
     ['5E+12', 'CELL_SCIENTIFIC_NOTATION'],
-    ['#REF!', 'CELL_FORMULA_ERROR'],
     ['2027-03-01T00:00:00.000Z', 'CELL_CONVERTED_TO_DATE'],
   ])('%j is refused with %s', (text, errorCode) => {
     expect(parseCodeCell(text)).toEqual({ errorCode });
@@ -86,4 +90,12 @@ describe('parseBooleanCell', () => {
   ])('%j is %j', (text, value) => {
     expect(parseBooleanCell(text)).toEqual({ value });
   });
+});
+
+test.each(['#N/A', '#REF!', '#SPILL!'])('%s is refused in every type of cell', (text) => {
+  const parsers = [parseBooleanCell, parseCodeCell, parseIntegerCell, parseTextCell];
+
+  const results = parsers.map((parseCell) => parseCell(text));
+
+  expect(results).toEqual(Array(4).fill({ errorCode: 'CELL_FORMULA_ERROR' }));
 });

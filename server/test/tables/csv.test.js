@@ -76,6 +76,11 @@ test.each([
   ],
   ['image data', Buffer.from('89504e470d0a1a0a0000000d', 'hex'), { code: 'FILE_UNREADABLE' }],
   ['20,001 rows', `Name,Price\n${'Tea,50\n'.repeat(20_001)}`, { code: 'FILE_TOO_MANY_ROWS' }],
+  [
+    'a row after 30,000 skipped ones',
+    `Name,Price,Note\nTea,50,\n${',,x\n'.repeat(30_000)}Coffee,70,`,
+    { code: 'FILE_TOO_MANY_ROWS' },
+  ],
   ['over 10 MB', 'x'.repeat(10 * 1024 * 1024 + 1), { code: 'FILE_TOO_LARGE' }],
 ])('a file with %s is refused', async (_condition, content, error) => {
   await expect(readRows(content)).rejects.toMatchObject(error);

@@ -1,11 +1,15 @@
+import { randomBytes } from 'node:crypto';
 import ExcelJS from 'exceljs';
 import { zipSync } from 'fflate';
 import officeCrypto from 'officecrypto-tool';
 import { expect, test } from 'vitest';
 import { readTable } from '../../src/tables/readTable.js';
+import { exceedsRowLimit } from '../../src/tables/worksheetXml.js';
 import { writeWorkbook } from '../../src/tables/writeTable.js';
 
 const COLUMNS = { code: { headers: ['Code'], required: true } };
+const ZIP_DIRECTORY_ENTRY_SIGNATURE = 'PK\x01\x02';
+const ZIP_UNPACKED_SIZE_OFFSET = 24;
 
 function buildSheet(codes) {
   return {
@@ -35,6 +39,15 @@ test('numbers are read as the spreadsheet shows them', async () => {
   const content = await writeWorkbook([buildSheet([4710000000017, 50 * 1.1, 1234567890123450000])]);
 
   expect(await readCodes(content)).toEqual(['4710000000017', '55', '1.23456789012345e+18']);
+});
+
+test('a formula is read as its saved result, and as an error without one', async () => {
+  const results = [55, { error: '#N/A' }, { error: '#DIV/0!' }, undefined];
+  const formulas = results.map((result) => ({ formula: 'B1/B2', result }));
+
+  const codes = await readCodes(await writeWorkbook([buildSheet(formulas)]));
+
+  expect(codes).toEqual(['55', '#N/A', '#DIV/0!', '#N/A']);
 });
 
 test('the table is found on a later sheet, with its row numbers', async () => {
@@ -68,8 +81,24 @@ test('a truncated workbook is refused', async () => {
   });
 });
 
-test('a workbook that unpacks to over 100 MB is refused', async () => {
-  const archive = zipSync({ 'xl/workbook.xml': new Uint8Array(101 * 1024 * 1024) }, { level: 1 });
+// The archive lacks the other parts of a workbook, so parsing it would give FILE_UNREADABLE.
+test('a sheet with 30,000 rows is refused before it is parsed', async () => {
+  const xml = '<row><c><v>1</v></c><c><v>2</v></c></row>'.repeat(30_000);
+  const archive = zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(xml) });
+
+  await expect(readCodes(archive)).rejects.toMatchObject({ code: 'FILE_TOO_MANY_ROWS' });
+});
+
+test('formatted blank rows do not count toward the row limit', () => {
+  const blankRow = '<row><c s="1"/><c t="str"><f>A1&amp;""</f><v></v></c></row>';
+
+  expect(exceedsRowLimit(blankRow.repeat(30_000))).toBe(false);
+});
+
+test('a workbook that declares over 100 MB of content is refused', async () => {
+  const archive = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(200_000) }));
+  const entryOffset = archive.lastIndexOf(ZIP_DIRECTORY_ENTRY_SIGNATURE);
+  archive.writeUInt32LE(101 * 1024 * 1024, entryOffset + ZIP_UNPACKED_SIZE_OFFSET);
 
   await expect(readCodes(archive)).rejects.toMatchObject({ code: 'FILE_CONTENT_TOO_LARGE' });
 });
