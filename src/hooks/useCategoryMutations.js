@@ -2,13 +2,23 @@ import { useStoreMutation } from './useStoreMutation';
 
 const CATEGORY_OPTIONS = { refreshCatalog: true, invalidates: [] };
 
+async function createCategory({ categories }, category) {
+  try {
+    return await categories.createCategory(category);
+  } catch (error) {
+    // An attempt whose response was lost has created the category with another name.
+    if (error.code === 'ID_CONFLICT') return categories.renameCategory(category);
+    throw error;
+  }
+}
+
 /** Takes `{ id, isNew, name }`. */
 export function useSaveCategory(options) {
   return useStoreMutation({
     ...CATEGORY_OPTIONS,
     ...options,
-    mutationFn: ({ categories }, { isNew, ...category }) =>
-      isNew ? categories.createCategory(category) : categories.renameCategory(category),
+    mutationFn: (api, { isNew, ...category }) =>
+      isNew ? createCategory(api, category) : api.categories.renameCategory(category),
   });
 }
 

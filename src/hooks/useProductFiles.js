@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useStoreMutation } from './useStoreMutation';
+import { useToast } from './useToast';
 
 /** Takes `{ format, template? }`, downloads that file and opens the share sheet. */
 export function useExportProducts({ onDownloaded } = {}) {
   const { t, i18n } = useTranslation();
   const { clock, files } = useServices();
+  const toast = useToast();
   return useStoreMutation({
     invalidates: [],
     mutationFn: async (api, { format, template = false }) => {
@@ -17,7 +19,8 @@ export function useExportProducts({ onDownloaded } = {}) {
       const baseName = template
         ? t('productFiles.templateFileName')
         : t('productFiles.exportFileName', { day: getTaipeiDay(clock.now()) });
-      await files.shareFile({ name: `${baseName}.${format}`, bytes });
+      // `onDownloaded` may have closed the view that shows the mutation's error.
+      await files.shareFile({ name: `${baseName}.${format}`, bytes }).catch(toast.showError);
     },
   });
 }
@@ -73,6 +76,7 @@ export function useProductImport() {
     uploadFraction,
     importMutation,
     chooseFile,
+    retryPreview: () => previewMutation.mutate(previewMutation.variables),
     setUpdateStock: (updateStock) => previewMutation.mutate({ file: draft.file, updateStock }),
   };
 }

@@ -43,10 +43,10 @@ describe('creating', () => {
     });
   });
 
-  test('the same id with other content is refused', async () => {
-    const { id } = await postProduct({ price: 70 });
+  test.each(['price', 'stock'])('the same id with another %s is refused', async (field) => {
+    const { id } = await postProduct({ [field]: 70 });
 
-    expect((await postProduct({ id, price: 80 })).code).toBe('ID_CONFLICT');
+    expect((await postProduct({ id, [field]: 80 })).code).toBe('ID_CONFLICT');
   });
 
   test('another spelling of a barcode in use is refused, naming its product', async () => {

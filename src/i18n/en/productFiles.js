@@ -32,9 +32,9 @@ export default {
   saving_one: 'Saving {{count, number}} product',
   saving_other: 'Saving {{count, number}} products',
   statuses: {
-    new: 'New {{rowCount, number}}',
-    changed: 'Changed {{rowCount, number}}',
-    refused: 'Refused {{rowCount, number}}',
+    new: 'New',
+    changed: 'Changed',
+    refused: 'Refused',
   },
   rowNumber: 'Row {{rowNumber}}',
   noName: 'No name',

@@ -16,8 +16,8 @@ export default {
   noMatchMessage: 'Try another name, barcode, SKU or filter.',
   filters: {
     all: 'All',
-    low: 'Low stock {{productCount, number}}',
-    out: 'Out of stock {{productCount, number}}',
+    low: 'Low stock',
+    out: 'Out of stock',
   },
   stockLevels: {
     low: 'Low',
@@ -41,6 +41,7 @@ export default {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: "It can no longer be sold in this store. Past invoices don't change.",
   saved: '{{name}} saved',
+  alreadyAdded: 'Your last attempt already added this product. Check its stock, then save again.',
   deleted: '{{name}} deleted',
   fields: {
     name: 'Name',

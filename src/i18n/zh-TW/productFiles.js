@@ -31,9 +31,9 @@ export default {
   checking: '正在逐列檢查',
   saving_other: '正在儲存 {{count, number}} 項商品',
   statuses: {
-    new: '新增 {{rowCount, number}}',
-    changed: '更新 {{rowCount, number}}',
-    refused: '無法匯入 {{rowCount, number}}',
+    new: '新增',
+    changed: '更新',
+    refused: '無法匯入',
   },
   rowNumber: '第 {{rowNumber}} 列',
   noName: '未填品名',

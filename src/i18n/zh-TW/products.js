@@ -15,8 +15,8 @@ export default {
   noMatchMessage: '請換個品名、條碼、貨號或篩選條件。',
   filters: {
     all: '全部',
-    low: '低庫存 {{productCount, number}}',
-    out: '缺貨 {{productCount, number}}',
+    low: '低庫存',
+    out: '缺貨',
   },
   stockLevels: {
     low: '偏低',
@@ -40,6 +40,7 @@ export default {
   deleteTitle: '要刪除「{{name}}」嗎？',
   deleteMessage: '刪除後就無法在這家店銷售，已開立的發票不受影響。',
   saved: '已儲存「{{name}}」',
+  alreadyAdded: '上一次儲存時已新增這項商品。請確認庫存後再儲存一次。',
   deleted: '已刪除「{{name}}」',
   fields: {
     name: '商品名稱',

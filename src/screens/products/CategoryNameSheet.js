@@ -9,12 +9,13 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { useServices } from '../../context/ServicesContext';
 import { useSaveCategory } from '../../hooks/useCategoryMutations';
+import { setServerError } from './setServerError';
 
 /** Renames `category`, or adds a category without it. `onSaved` receives the saved category. */
 export function CategoryNameSheet({ category, onSaved, onClose }) {
   const { t } = useTranslation();
   const [newId] = useState(useServices().random.createId);
-  const { control, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(categoryInputSchema),
     defaultValues: { name: category?.name ?? '' },
   });
@@ -23,11 +24,9 @@ export function CategoryNameSheet({ category, onSaved, onClose }) {
       onSaved?.(savedCategory);
       onClose();
     },
-    onError: (error) => {
-      if (error.details?.field) setError('name', { message: error.code });
-    },
+    onError: (error) => setServerError(form, error),
   });
-  const submitName = handleSubmit(({ name }) =>
+  const submitName = form.handleSubmit(({ name }) =>
     saveCategory.mutate({ id: category?.id ?? newId, isNew: !category, name }),
   );
 
@@ -35,6 +34,7 @@ export function CategoryNameSheet({ category, onSaved, onClose }) {
     <BottomSheet
       visible
       title={t(category ? 'categories.rename' : 'categories.newCategory')}
+      isDirty={form.formState.isDirty}
       footer={
         <Button title={t('common.save')} loading={saveCategory.isPending} onPress={submitName} />
       }
@@ -42,13 +42,13 @@ export function CategoryNameSheet({ category, onSaved, onClose }) {
     >
       <FormTextField
         autoFocus
-        control={control}
+        control={form.control}
         name="name"
         label={t('categories.name')}
         placeholder={t('categories.namePlaceholder')}
         onSubmitEditing={submitName}
       />
-      {!saveCategory.error?.details?.field && <ErrorBanner error={saveCategory.error} />}
+      <ErrorBanner error={form.formState.errors.root?.cause} />
     </BottomSheet>
   );
 }

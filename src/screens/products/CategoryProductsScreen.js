@@ -45,7 +45,11 @@ export function CategoryProductsScreen({ navigation, route }) {
       {productCount > 0 ? (
         <>
           <ProductSearchBar value={searchText} onChangeText={setSearchText} />
-          <ProductList products={products} searchText={deferredSearchText} />
+          <ProductList
+            products={products}
+            categoryId={categoryId}
+            searchText={deferredSearchText}
+          />
         </>
       ) : (
         <EmptyState

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { ChoiceList, toChoiceOption } from '../../components/ChoiceList';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
 import { useCopyCatalog, useOtherOwnedStores } from '../../hooks/useChainCatalog';
 import { useToast } from '../../hooks/useToast';
-import { NameChoices } from './NameChoices';
 
 export function CopyCatalogSheet({ onClose }) {
   const { t } = useTranslation();
@@ -38,7 +38,11 @@ export function CopyCatalogSheet({ onClose }) {
       <Text variant="small" color="textSecondary">
         {t('products.chain.copyMessage')}
       </Text>
-      <NameChoices options={stores} selectedId={targetStoreId} onSelect={setTargetStoreId} />
+      <ChoiceList
+        options={stores.map(toChoiceOption)}
+        value={targetStoreId}
+        onChange={setTargetStoreId}
+      />
       <ErrorBanner error={copyCatalog.error} />
     </BottomSheet>
   );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceList, toChoiceOption } from '../../components/ChoiceList';
 import { Dialog } from '../../components/Dialog';
 import { useCategories } from '../../hooks/useCatalog';
 import { useDeleteCategory } from '../../hooks/useCategoryMutations';
 import { useToast } from '../../hooks/useToast';
-import { NameChoices } from './NameChoices';
 
 export function DeleteCategoryDialog({ category: { id, name, productCount }, onDeleted, onClose }) {
   const { t } = useTranslation();
@@ -50,10 +50,10 @@ export function DeleteCategoryDialog({ category: { id, name, productCount }, onD
       onCancel={onClose}
     >
       {hasProducts && (
-        <NameChoices
-          options={otherCategories}
-          selectedId={targetCategoryId}
-          onSelect={setTargetCategoryId}
+        <ChoiceList
+          options={otherCategories.map(toChoiceOption)}
+          value={targetCategoryId}
+          onChange={setTargetCategoryId}
         />
       )}
     </Dialog>

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { ChoiceList } from '../../components/ChoiceList';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useExportProducts } from '../../hooks/useProductFiles';
-import { NameChoices } from './NameChoices';
 
 const FORMATS = ['xlsx', 'csv'];
 
@@ -13,10 +13,10 @@ export function ExportProductsSheet({ onClose }) {
   const [format, setFormat] = useState('xlsx');
   // On iOS this sheet would cover the share sheet, so it closes first.
   const exportProducts = useExportProducts({ onDownloaded: onClose });
-  const options = FORMATS.map((id) => ({
-    id,
-    name: t(`productFiles.formats.${id}`),
-    hint: t(`productFiles.formatHints.${id}`),
+  const options = FORMATS.map((value) => ({
+    value,
+    label: t(`productFiles.formats.${value}`),
+    hint: t(`productFiles.formatHints.${value}`),
   }));
 
   return (
@@ -33,7 +33,7 @@ export function ExportProductsSheet({ onClose }) {
       }
       onClose={onClose}
     >
-      <NameChoices options={options} selectedId={format} onSelect={setFormat} />
+      <ChoiceList options={options} value={format} onChange={setFormat} />
       <ErrorBanner error={exportProducts.error} />
     </BottomSheet>
   );

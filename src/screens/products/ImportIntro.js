@@ -11,7 +11,7 @@ import { useExportProducts } from '../../hooks/useProductFiles';
 const TIP_ICONS = { columns: 'grid-outline', match: 'sync-outline', preview: 'eye-outline' };
 
 /** The import screen before a file is chosen, or after one was refused with `error`. */
-export function ImportIntro({ error, onChooseFile }) {
+export function ImportIntro({ error, onRetry, onChooseFile }) {
   const { t } = useTranslation();
   const exportProducts = useExportProducts();
   const needsPassword = error?.code === 'FILE_PASSWORD_REQUIRED';
@@ -30,7 +30,10 @@ export function ImportIntro({ error, onChooseFile }) {
 
   return (
     <Screen title={t('productFiles.importTitle')} footer={footer}>
-      <ErrorBanner error={needsPassword ? t('productFiles.removePassword') : error} />
+      <ErrorBanner
+        error={needsPassword ? t('productFiles.removePassword') : error}
+        onRetry={error?.isRetryable ? onRetry : undefined}
+      />
       <ErrorBanner error={exportProducts.error} />
       <EmptyState
         icon="document-text-outline"

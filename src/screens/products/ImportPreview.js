@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { List } from '../../components/List';
 import { ListCard } from '../../components/ListCard';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -16,14 +15,10 @@ const MAX_LISTED_NAME_COUNT = 8;
 
 export function ImportPreview({ draft: { preview, updateStock }, onUpdateStockChange }) {
   const { t } = useTranslation();
-  const { counts, rows, stockDifferenceCount } = preview;
-  const statuses = STATUSES.filter((status) => counts[status] > 0);
-  const [selectedStatus, setSelectedStatus] = useState(statuses[0]);
-  const selectedRows = useMemo(
-    () => rows.filter(({ status }) => status === selectedStatus),
-    [rows, selectedStatus],
-  );
-  const listProps = usePagedList(selectedRows, selectedStatus);
+  const { rows, stockDifferenceCount } = preview;
+  const rowsByStatus = useMemo(() => groupRowsByStatus(rows), [rows]);
+  const [selectedStatus, setSelectedStatus] = useState(Object.keys(rowsByStatus)[0]);
+  const listProps = usePagedList(rowsByStatus[selectedStatus] ?? [], selectedStatus);
   const notes = listNotes(preview, t);
 
   const header = (
@@ -39,16 +34,12 @@ export function ImportPreview({ draft: { preview, updateStock }, onUpdateStockCh
           />
         </ListCard>
       )}
-      <ChipRow>
-        {statuses.map((status) => (
-          <Chip
-            key={status}
-            label={t(`productFiles.statuses.${status}`, { rowCount: counts[status] })}
-            selected={status === selectedStatus}
-            onPress={() => setSelectedStatus(status)}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        itemsByFilter={rowsByStatus}
+        getLabel={(status) => t(`productFiles.statuses.${status}`)}
+        value={selectedStatus}
+        onChange={setSelectedStatus}
+      />
     </>
   );
 
@@ -61,6 +52,11 @@ export function ImportPreview({ draft: { preview, updateStock }, onUpdateStockCh
       empty={<EmptyState icon="checkmark" tone="success" title={t('productFiles.noChanges')} />}
     />
   );
+}
+
+function groupRowsByStatus(rows) {
+  const groups = STATUSES.map((status) => [status, rows.filter((row) => row.status === status)]);
+  return Object.fromEntries(groups.filter(([, groupRows]) => groupRows.length > 0));
 }
 
 function listNotes({ counts, newCategoryNames, ignoredHeaders }, t) {

@@ -58,7 +58,7 @@ export function ProductFields({ form }) {
             style={styles.cell}
           />
         </Row>
-        <CategoryField control={control} />
+        <CategoryField control={control} onAdded={({ id }) => form.setField('categoryId', id)} />
       </Card>
       <Card>
         <FormTextField

@@ -21,7 +21,7 @@ export function ProductFormScreen({ route }) {
   const { t } = useTranslation();
   const { productId, categoryId, barcode } = route.params ?? {};
   const { getProduct } = useCatalogActions();
-  // The form saves what differs from this copy, so a sync during the edit is not overwritten.
+  // Read once, so that a sync during the edit does not replace the form.
   const [product] = useState(() => getProduct(productId));
   const categories = useCategories();
   const onlyCategoryId = categories.length === 1 ? categories[0].id : undefined;
@@ -35,21 +35,21 @@ export function ProductFormScreen({ route }) {
   }
   return (
     <ProductForm
-      product={product}
+      initialProduct={product}
       initialValues={{ categoryId: categoryId ?? onlyCategoryId, barcode }}
     />
   );
 }
 
-function ProductForm({ product, initialValues }) {
+function ProductForm({ initialProduct, initialValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasOtherStores = useOtherOwnedStores().length > 0;
   const { taxType } = useActiveStore();
-  const form = useProductForm(product, initialValues);
-  const { error, isPending, isSuccess } = form.saveProduct;
+  const form = useProductForm(initialProduct, initialValues);
+  const { product, mutation, error } = form;
   const [deletionStep, setDeletionStep] = useState(null);
-  const isFinished = isSuccess || deletionStep === 'deleted';
+  const isFinished = mutation.isSuccess || deletionStep === 'deleted';
 
   useEffect(() => {
     if (isFinished) navigation.goBack();
@@ -57,10 +57,10 @@ function ProductForm({ product, initialValues }) {
 
   const footer = (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={error?.code === 'ID_CONFLICT' ? t('products.alreadyAdded') : error} />
       <Button
         title={t('common.save')}
-        loading={isPending || isFinished}
+        loading={mutation.isPending || isFinished}
         onPress={form.submitForm}
       />
     </>

@@ -15,8 +15,8 @@ export function ProductImportScreen({ navigation }) {
   const { t } = useTranslation();
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { draft, error, isPreviewing, uploadFraction, importMutation, chooseFile, setUpdateStock } =
-    useProductImport();
+  const productImport = useProductImport();
+  const { draft, uploadFraction, importMutation, chooseFile } = productImport;
   const counts = draft?.preview.counts;
   const productCount = counts ? counts.new + counts.changed : 0;
 
@@ -26,7 +26,7 @@ export function ProductImportScreen({ navigation }) {
     navigation.goBack();
   }
 
-  if (isPreviewing) {
+  if (productImport.isPreviewing) {
     return (
       <Screen title={t('productFiles.importTitle')}>
         <Card>
@@ -36,7 +36,10 @@ export function ProductImportScreen({ navigation }) {
       </Screen>
     );
   }
-  if (!draft) return <ImportIntro error={error} onChooseFile={chooseFile} />;
+  if (!draft) {
+    const { error, retryPreview } = productImport;
+    return <ImportIntro error={error} onRetry={retryPreview} onChooseFile={chooseFile} />;
+  }
 
   const importButton = (
     <Button
@@ -64,7 +67,7 @@ export function ProductImportScreen({ navigation }) {
       footer={importButton}
       scroll={false}
     >
-      <ImportPreview draft={draft} onUpdateStockChange={setUpdateStock} />
+      <ImportPreview draft={draft} onUpdateStockChange={productImport.setUpdateStock} />
       <Dialog
         visible={isConfirming}
         icon="download-outline"

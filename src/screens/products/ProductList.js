@@ -2,8 +2,7 @@ import { getStockLevel, isOutOfStock } from '@palmtill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
+import { FilterChips } from '../../components/FilterChips';
 import { List } from '../../components/List';
 import { useActiveStore, useIsOwner } from '../../hooks/useActiveStore';
 import { useCatalogActions } from '../../hooks/useCatalog';
@@ -14,8 +13,11 @@ import { ProductDetailsSheet } from './ProductDetailsSheet';
 import { DeletableProductRow, ProductRow } from './ProductRow';
 import { usePagedList } from './usePagedList';
 
+const NUMERIC_BARCODE_PATTERN = /^\d{8,14}$/;
+
 /** `products` with stock filters, and what a member can do with each. */
-export function ProductList({ products, searchText }) {
+export function ProductList({ products, categoryId, searchText }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const { refreshCatalog } = useCatalogActions();
@@ -23,6 +25,7 @@ export function ProductList({ products, searchText }) {
   const [dialog, setDialog] = useState(null);
   const productsByFilter = useProductsByFilter(products);
   const listProps = usePagedList(productsByFilter[filter], `${filter} ${searchText}`);
+  const createAction = useCreateProductAction({ categoryId, barcode: searchText.trim() });
   const closeDialog = () => setDialog(null);
 
   function renderProduct({ item: product }) {
@@ -46,9 +49,14 @@ export function ProductList({ products, searchText }) {
         keyExtractor={(product) => product.id}
         renderItem={renderProduct}
         header={
-          <StockFilters productsByFilter={productsByFilter} value={filter} onChange={setFilter} />
+          <FilterChips
+            itemsByFilter={productsByFilter}
+            getLabel={(value) => t(`products.filters.${value}`)}
+            value={filter}
+            onChange={setFilter}
+          />
         }
-        empty={<NoMatchingProducts />}
+        empty={<NoMatchingProducts action={isOwner && createAction} />}
         onRefresh={refreshCatalog}
       />
       <StockAdjustDialog
@@ -69,6 +77,19 @@ export function ProductList({ products, searchText }) {
   );
 }
 
+/** Returns the action that creates a product for a searched barcode that none has, else null. */
+function useCreateProductAction({ categoryId, barcode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { findProductByBarcode } = useCatalogActions();
+  if (!NUMERIC_BARCODE_PATTERN.test(barcode) || findProductByBarcode(barcode)) return null;
+  return {
+    icon: 'add',
+    label: t('scanner.createProduct'),
+    onPress: () => navigation.navigate('ProductForm', { categoryId, barcode }),
+  };
+}
+
 function useProductsByFilter(products) {
   const { lowStockThreshold } = useActiveStore();
   return useMemo(
@@ -78,21 +99,5 @@ function useProductsByFilter(products) {
       out: products.filter(isOutOfStock),
     }),
     [products, lowStockThreshold],
-  );
-}
-
-function StockFilters({ productsByFilter, value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <ChipRow>
-      {Object.entries(productsByFilter).map(([filter, products]) => (
-        <Chip
-          key={filter}
-          label={t(`products.filters.${filter}`, { productCount: products.length })}
-          selected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </ChipRow>
   );
 }

@@ -28,7 +28,8 @@ export function DeletableProductRow({ onDelete, ...rowProps }) {
   );
 }
 
-export function ProductRow({ product, disabled, onPress, onAdjustStock }) {
+/** `caption` replaces the price under the name. */
+export function ProductRow({ product, caption, disabled, onPress, onAdjustStock }) {
   const { t } = useTranslation();
   const { name } = product;
   const stock = formatNumber(product.stock);
@@ -42,8 +43,7 @@ export function ProductRow({ product, disabled, onPress, onAdjustStock }) {
             {name}
           </Text>
           <Text variant="small" color="textSecondary">
-            {formatMoney(product.price)}
-            {product.taxExempt && ` · ${t('products.fields.taxExempt')}`}
+            {caption ?? describePrice(product, t)}
           </Text>
         </Column>
       </Touchable>
@@ -65,6 +65,11 @@ export function ProductRow({ product, disabled, onPress, onAdjustStock }) {
       )}
     </Row>
   );
+}
+
+function describePrice({ price, taxExempt }, t) {
+  const amount = formatMoney(price);
+  return taxExempt ? `${amount} · ${t('products.fields.taxExempt')}` : amount;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -39,28 +39,31 @@ export function ProductsScreen({ navigation }) {
     </ButtonRow>
   );
 
+  // The sheets are outside the Screen, whose body is replaced when the first category is saved.
   return (
-    <Screen
-      title={t('products.title')}
-      subtitle={
-        catalogQuery.data && t('products.productCount', { count: catalogQuery.data.productCount })
-      }
-      leading="menu"
-      actions={canEdit ? [menuAction] : []}
-      footer={canEdit && footer}
-      scroll={categories.length === 0}
-      onRefresh={catalogQuery.refetch}
-    >
-      <QueryState query={catalogQuery}>
-        {() =>
-          categories.length > 0 ? <CatalogBrowser categories={categories} /> : <EmptyCatalog />
+    <>
+      <Screen
+        title={t('products.title')}
+        subtitle={
+          catalogQuery.data && t('products.productCount', { count: catalogQuery.data.productCount })
         }
-      </QueryState>
+        leading="menu"
+        actions={canEdit ? [menuAction] : []}
+        footer={canEdit && footer}
+        scroll={categories.length === 0}
+        onRefresh={catalogQuery.refetch}
+      >
+        <QueryState query={catalogQuery}>
+          {() =>
+            categories.length > 0 ? <CatalogBrowser categories={categories} /> : <EmptyCatalog />
+          }
+        </QueryState>
+      </Screen>
       <CatalogMenu visible={sheetName === 'menu'} onOpenSheet={setSheetName} onClose={closeSheet} />
       {sheetName === 'category' && <CategoryNameSheet onClose={closeSheet} />}
       {sheetName === 'export' && <ExportProductsSheet onClose={closeSheet} />}
       {sheetName === 'copy' && <CopyCatalogSheet onClose={closeSheet} />}
-    </Screen>
+    </>
   );
 }
 

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getProductChanges, PRODUCT_DEFAULTS, productInputSchema } from '@palmtill/domain';
+import { PRODUCT_DEFAULTS, productInputSchema } from '@palmtill/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { useSaveProduct } from '../../hooks/useProductMutations';
-import { useToast } from '../../hooks/useToast';
+import { setServerError } from './setServerError';
+import { useProductSubmission } from './useProductSubmission';
 
 const TEXT_FIELDS = ['name', 'price', 'cost', 'barcode', 'sku'];
 
@@ -15,24 +14,21 @@ function toFormValues(product) {
   return { ...Object.fromEntries(texts), categoryId, trackStock, taxExempt, photoId, stock: '' };
 }
 
-/** Edits `product`, or without it a new product that starts with `initialValues`. */
-export function useProductForm(product, initialValues) {
-  const { t } = useTranslation();
+/** Edits `initialProduct`, or without it a new product that starts with `initialValues`. */
+export function useProductForm(initialProduct, initialValues) {
   const { random } = useServices();
-  const toast = useToast();
-  const [newId] = useState(random.createId);
   const [pickedPhoto, setPickedPhoto] = useState(null);
   const [applyToAllStores, setApplyToAllStores] = useState(false);
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(productInputSchema),
-    defaultValues: toFormValues(product ?? { ...PRODUCT_DEFAULTS, ...initialValues }),
+    defaultValues: toFormValues(initialProduct ?? { ...PRODUCT_DEFAULTS, ...initialValues }),
   });
-  const saveProduct = useSaveProduct({
-    onSuccess: ({ name }) => toast.showSuccess(t('products.saved', { name })),
+  const { product, mutation, submitValues } = useProductSubmission(initialProduct, {
+    onError: (error) => setServerError(form, error),
   });
 
   function setField(name, value) {
-    setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
   }
 
   /** `photo` is `{ uri, bytes }`, or null to remove the product's photo. */
@@ -42,20 +38,19 @@ export function useProductForm(product, initialValues) {
     setField('photoId', id);
   }
 
-  const submitForm = handleSubmit((values) => {
-    const fields = product ? { ...getProductChanges(product, values), applyToAllStores } : values;
-    saveProduct.mutate({ id: product?.id ?? newId, isNew: !product, fields, photo: pickedPhoto });
-  });
-
   return {
-    control,
-    isDirty: formState.isDirty,
+    control: form.control,
+    isDirty: form.formState.isDirty,
+    error: form.formState.errors.root?.cause,
+    product,
+    mutation,
     pickedPhoto,
     applyToAllStores,
-    saveProduct,
     setField,
     setPhoto,
     setApplyToAllStores,
-    submitForm,
+    submitForm: form.handleSubmit((values) =>
+      submitValues(values, { photo: pickedPhoto, applyToAllStores }),
+    ),
   };
 }

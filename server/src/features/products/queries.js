@@ -60,6 +60,11 @@ export function findProduct(db, storeId, id) {
   return queryRow(db, sql, [storeId, id]);
 }
 
+export async function getOpeningStock(db, productId) {
+  const sql = `SELECT delta FROM stock_moves WHERE product_id = $1 AND reason = 'opening'`;
+  return (await queryRow(db, sql, [productId]))?.delta ?? 0;
+}
+
 /** Returns `{ name, field }` of another active product with this product's barcode or SKU. */
 export function findCodeConflict(db, storeId, product) {
   return queryRow(

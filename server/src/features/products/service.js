@@ -19,6 +19,7 @@ import {
   deactivateProduct,
   findCodeConflict,
   findProduct,
+  getOpeningStock,
   insertProducts,
   updateProducts,
 } from './queries.js';
@@ -42,6 +43,15 @@ async function assertValidProduct(db, actor, product) {
   if (conflict) throw new ApiError(CODE_IN_USE_ERRORS[conflict.field], conflict);
 }
 
+/** Sales change the stock, so a repeated request is compared with the opening stock. */
+async function assertSameContent(db, storedProduct, input) {
+  const isSame =
+    storedProduct.active &&
+    Object.keys(getProductChanges(storedProduct, input)).length === 0 &&
+    (!input.trackStock || input.stock === (await getOpeningStock(db, storedProduct.id)));
+  if (!isSame) throw new ApiError('ID_CONFLICT');
+}
+
 export function createProduct({ pool, clock }, actor, input) {
   const { storeId, userId } = actor;
   const { id } = input;
@@ -50,9 +60,10 @@ export function createProduct({ pool, clock }, actor, input) {
 
   return withCatalogTransaction(pool, actor, async (db) => {
     const storedProduct = await findProduct(db, storeId, id);
-    const isRepeated =
-      storedProduct?.active && Object.keys(getProductChanges(storedProduct, fields)).length === 0;
-    if (isRepeated) return storedProduct;
+    if (storedProduct) {
+      await assertSameContent(db, storedProduct, { ...fields, stock });
+      return storedProduct;
+    }
 
     await assertValidProduct(db, actor, product);
     assertProductCount((await countActiveProducts(db, storeId)) + 1);

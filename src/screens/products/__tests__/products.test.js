@@ -15,6 +15,8 @@ jest.mock('../../../utils/formatNumber', () => {
   return { ...actual, formatMoney: jest.fn(actual.formatMoney) };
 });
 
+const ID_CONFLICT = { status: 409, code: 'ID_CONFLICT' };
+
 function createStockedApi(options) {
   const fakeApi = createFakeApi(options);
   fakeApi.addNumberRange();
@@ -36,10 +38,15 @@ async function openDrinks(fakeApi) {
   return app;
 }
 
-async function openTeaForm() {
-  const app = await openDrinks();
+async function openTeaForm(fakeApi) {
+  const app = await openDrinks(fakeApi);
   await pressButton(app.user, /^Tea/);
   return app;
+}
+
+async function chooseCatalogAction(user, name) {
+  await pressButton(user, 'More actions');
+  await pressButton(user, name);
 }
 
 async function enterText(label, text) {
@@ -68,6 +75,15 @@ describe('product list', () => {
     expect(screen.queryByText('Tea')).toBeNull();
   });
 
+  test('an unknown barcode leads to a new product with that barcode', async () => {
+    const { user } = await openProducts();
+
+    await enterText('Search name or barcode', '4719999999999');
+    await pressButton(user, 'Create product');
+
+    expect(screen.getByLabelText('Barcode')).toHaveDisplayValue('4719999999999');
+  });
+
   test('a cashier sees stock but has no way to edit', async () => {
     await openDrinks(createStockedApi({ role: 'cashier' }));
 
@@ -81,8 +97,7 @@ describe('categories', () => {
     const fakeApi = createStockedApi();
     fakeApi.addCategory({ name: 'Snacks' });
     const app = await openProducts(fakeApi);
-    await pressButton(app.user, 'More actions');
-    await pressButton(app.user, /Edit categories/);
+    await chooseCatalogAction(app.user, /Edit categories/);
     return app;
   }
 
@@ -93,6 +108,20 @@ describe('categories', () => {
 
     expect(screen.getByRole('button', { name: 'Move Snacks up' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Move Drinks up' })).toBeEnabled();
+  });
+
+  test('a new category that is renamed after a lost response has the last name', async () => {
+    const { user, fakeApi } = await openProducts();
+    fakeApi.dropResponse('POST /categories', { times: 1 });
+    fakeApi.refuse('POST /categories', ID_CONFLICT);
+    await pressButton(user, 'Add category');
+    await enterText('Category name', 'Snack');
+    await pressButton(user, 'Save');
+
+    await enterText('Category name', 'Snacks');
+    await pressButton(user, 'Save');
+
+    expect(fakeApi.data.categories.map(({ name }) => name)).toEqual(['Drinks', 'Snacks']);
   });
 
   test('deleting a category moves its products to the chosen one', async () => {
@@ -131,6 +160,48 @@ describe('product form', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Green tea');
   });
 
+  test('a barcode in use is an error of its field, until the field changes', async () => {
+    const { user, fakeApi } = await openTeaForm();
+    const details = { field: 'barcode', name: 'Soy Milk' };
+    fakeApi.refuse('PATCH /products/{id}', { status: 409, code: 'BARCODE_IN_USE', details });
+    await enterText('Barcode', '036000291452');
+    await pressButton(user, 'Save');
+    expect(screen.getByText('Soy Milk already has this barcode')).toBeOnTheScreen();
+
+    await enterText('Barcode', '111');
+
+    expect(screen.queryByText('Soy Milk already has this barcode')).toBeNull();
+  });
+
+  test('a price that is restored after a lost response is saved', async () => {
+    const { user, fakeApi } = await openTeaForm();
+    fakeApi.dropResponse('PATCH /products/{id}', { times: 1 });
+    await enterText('Price', '55');
+    await pressButton(user, 'Save');
+
+    await enterText('Price', '50');
+    await pressButton(user, 'Save');
+
+    expect(fakeApi.data.products[0].price).toBe(50);
+  });
+
+  test('a new product that is edited after a lost response is saved once, as edited', async () => {
+    const { user, fakeApi } = await openDrinks();
+    fakeApi.dropResponse('POST /products', { times: 1 });
+    fakeApi.refuse('POST /products', ID_CONFLICT);
+    await pressButton(user, 'Add product');
+    await enterText('Name', 'Coffee');
+    await enterText('Price', '70');
+    await pressButton(user, 'Save');
+
+    await enterText('Price', '80');
+    await pressButton(user, 'Save');
+    expect(screen.getByText(/already added this product/)).toBeOnTheScreen();
+    await pressButton(user, 'Save');
+
+    expect(fakeApi.data.products.slice(3)).toMatchObject([{ name: 'Coffee', price: 80 }]);
+  });
+
   test('closing a changed form asks first', async () => {
     const { user } = await openTeaForm();
 
@@ -149,6 +220,36 @@ describe('product form', () => {
     await pressButton(user, 'Open Settings');
 
     expect(services.systemSettings.openAppSettings).toHaveBeenCalled();
+  });
+});
+
+describe('chain', () => {
+  test('the catalog is copied to the other store', async () => {
+    const fakeApi = createStockedApi();
+    const branch = fakeApi.addStore({ name: 'Branch' });
+    fakeApi.respond('POST /catalog-copies', { copiedCount: 3, existingCount: 0 });
+    const { user } = await openProducts(fakeApi);
+
+    await chooseCatalogAction(user, /Copy to another store/);
+    await pressButton(user, 'Copy products');
+
+    const [{ body }] = fakeApi.getRequests('POST /catalog-copies');
+    expect(body).toEqual({ targetStoreId: branch.id });
+  });
+
+  test('an edit can be applied to all stores', async () => {
+    const fakeApi = createStockedApi();
+    const branch = fakeApi.addStore({ name: 'Branch' });
+    const entry = { storeId: branch.id, storeName: 'Branch', stock: 4, trackStock: true };
+    fakeApi.respond('GET /products/{id}/chain-stock', [entry]);
+    const { user } = await openTeaForm(fakeApi);
+
+    fireEvent(screen.getByLabelText('Apply changes to all stores'), 'valueChange', true);
+    await enterText('Price', '55');
+    await pressButton(user, 'Save');
+
+    const [{ body }] = fakeApi.getRequests('PATCH /products/{id}');
+    expect(body).toEqual({ price: 55, applyToAllStores: true });
   });
 });
 
