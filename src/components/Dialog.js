@@ -30,7 +30,7 @@ export function Dialog({
 
   function handleDismiss() {
     if (!loading) {
-      (onCancel ?? onConfirm)?.();
+      onCancel?.();
     }
   }
 
