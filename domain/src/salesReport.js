@@ -1,3 +1,4 @@
+import { MAX_DATE_RANGE_DAYS } from './limits.js';
 import { addDaysToDay, countDays, getTaipeiDay, getTaipeiHour } from './taipeiTime.js';
 
 const LAST_HOUR = 23;
@@ -6,6 +7,20 @@ const LAST_HOUR = 23;
 export function getPresetRange(preset, today) {
   const firstDays = { today, week: addDaysToDay(today, -6), month: today.replace(/\d\d$/, '01') };
   return { from: firstDays[preset], to: today };
+}
+
+function clampDay(day, firstDay, lastDay) {
+  return [day, firstDay, lastDay].sort()[1];
+}
+
+/** Starts `range` on `from`. Its end follows if the range would be reversed or too long. */
+export function moveRangeStart(range, from) {
+  return { from, to: clampDay(range.to, from, addDaysToDay(from, MAX_DATE_RANGE_DAYS - 1)) };
+}
+
+/** Ends `range` on `to`. Its start follows if the range would be reversed or too long. */
+export function moveRangeEnd(range, to) {
+  return { from: clampDay(range.from, addDaysToDay(to, 1 - MAX_DATE_RANGE_DAYS), to), to };
 }
 
 /**
@@ -57,4 +72,11 @@ export function addInvoicesToSummary(summary, invoices, { from, to }) {
     hours: groupSales([...summary.hours, ...uncountedSales], 'hour'),
     hasInvoices: summary.hasInvoices || invoices.length > 0,
   };
+}
+
+/** Keeps what is valid for `range` of a `summary` that was fetched for `summary.range`. */
+export function restrictSummary(summary, range) {
+  if (summary.range.to === range.to) return summary;
+  const days = summary.days.filter(({ day }) => day >= range.from && day <= range.to);
+  return { ...summary, days, hours: [], previousSalesTotal: 0 };
 }

@@ -1,4 +1,4 @@
-import { addInvoicesToSummary } from '@palmtill/domain';
+import { addInvoicesToSummary, restrictSummary } from '@palmtill/domain';
 import { useServices } from '../context/ServicesContext';
 import { usePreferences } from './usePreferences';
 import { useLocalInvoices, useQueueEntries } from './useQueue';
@@ -14,20 +14,28 @@ const EMPTY_SUMMARY = { days: [], hours: [], previousSalesTotal: 0, countedInvoi
  * Returns the sales of `range`: the server's sums plus this phone's queue. Offline and without a
  * cached result, `data` holds the queue alone and `data.isLocalOnly` is true.
  */
-export function useSalesSummary(range) {
+export function useSalesSummary(preset, range) {
   const queuedInvoiceIds = useQueueEntries()
     .filter((entry) => entry.status === 'pending')
     .slice(0, MAX_QUEUED_ID_COUNT)
     .map((entry) => entry.invoice.id);
   const { data, dataUpdatedAt, error, isError, refetch } = useStoreQuery({
-    queryKey: ['salesSummary', range],
-    queryFn: (api) => api.reports.getSalesSummary(range, queuedInvoiceIds),
+    // Not keyed by date, so that a phone that is offline past midnight keeps its earlier days.
+    queryKey: ['salesSummary', preset],
+    queryFn: async (api) => ({
+      ...(await api.reports.getSalesSummary(range, queuedInvoiceIds)),
+      range,
+    }),
     persist: true,
   });
   const localInvoices = useLocalInvoices(dataUpdatedAt);
-  const summary = data ?? (isError ? { ...EMPTY_SUMMARY, isLocalOnly: true } : undefined);
+  const summary = data ?? (isError ? { ...EMPTY_SUMMARY, range, isLocalOnly: true } : undefined);
 
-  return { data: summary && addInvoicesToSummary(summary, localInvoices, range), error, refetch };
+  return {
+    data: summary && addInvoicesToSummary(restrictSummary(summary, range), localInvoices, range),
+    error,
+    refetch,
+  };
 }
 
 /** `filter` is `{ from, to, scope }`, where `scope` is 'store' or 'all'. */
@@ -39,13 +47,14 @@ export function useReport(filter) {
 }
 
 /** Downloads the accountant's workbook for `{ from, to, scope }` and opens the share sheet. */
-export function useExportReport() {
+export function useExportReport({ onDownloaded }) {
   const { files } = useServices();
   const { language } = usePreferences();
 
   return useStoreMutation({
     mutationFn: async (api, filter) => {
       const bytes = await api.reports.exportReport({ ...filter, language });
+      onDownloaded();
       await files.shareFile({ name: `palmtill_${filter.from}_${filter.to}.xlsx`, bytes });
     },
     invalidates: [],

@@ -41,7 +41,7 @@ function buildMonthBars(days, range, format) {
     const name = format.formatMonth(`${month}-01`);
     return buildBar(
       name,
-      name,
+      format.formatYearMonth(`${month}-01`),
       days.filter((row) => row.day.startsWith(month)),
     );
   });

@@ -18,6 +18,7 @@ const PATTERNS_BY_LANGUAGE = {
     shortMonthDay: 'MMM d',
     sameMonthRangeEnd: 'd',
     weekday: 'EEE',
+    yearMonth: 'MMM yyyy',
   },
   'zh-TW': {
     locale: zhTW,
@@ -27,6 +28,7 @@ const PATTERNS_BY_LANGUAGE = {
     shortMonthDay: 'M/d',
     sameMonthRangeEnd: 'M/d',
     weekday: 'EEEEE',
+    yearMonth: 'yyyy年M月',
   },
 };
 
@@ -57,13 +59,14 @@ export function createDateFormatter(language) {
       return formatRocPeriod(period);
     }
     const { from, to } = getPeriodDayRange(period);
-    return `${applyPattern(from, 'MMM')} – ${applyPattern(to, 'MMM yyyy')}`;
+    return `${applyPattern(from, 'MMM')} – ${applyPattern(to, patterns.yearMonth)}`;
   }
 
   return {
     formatDate: (value) => applyPattern(value, patterns.date),
     formatDay: (value) => applyPattern(value, patterns.day),
     formatMonth: (value) => applyPattern(value, 'MMM'),
+    formatYearMonth: (value) => applyPattern(value, patterns.yearMonth),
     formatMonthDay: (value) => applyPattern(value, patterns.monthDay),
     formatShortMonthDay: (value) => applyPattern(value, patterns.shortMonthDay),
     formatWeekday: (value) => applyPattern(value, patterns.weekday),

@@ -3,6 +3,9 @@ import {
   calculateChangePercent,
   getPresetRange,
   getPreviousRange,
+  moveRangeEnd,
+  moveRangeStart,
+  restrictSummary,
 } from '../salesReport.js';
 
 const NOW = new Date('2027-01-08T06:05:00Z');
@@ -70,5 +73,29 @@ describe('addInvoicesToSummary', () => {
     const summary = addInvoicesToSummary(buildSummary(), [invoice], TODAY_RANGE);
 
     expect(summary.hours).toEqual([{ hour: 14, salesTotal: 100, invoiceCount: 2 }]);
+  });
+});
+
+test.each([
+  ['2027-01-01', '2027-01-08'],
+  ['2027-01-09', '2027-01-09'],
+  ['2025-01-01', '2026-01-01'],
+])('moving the start to %s leaves the end at %s', (from, expectedTo) => {
+  expect(moveRangeStart(TODAY_RANGE, from)).toEqual({ from, to: expectedTo });
+});
+
+test('moving the end before the start moves both', () => {
+  expect(moveRangeEnd(TODAY_RANGE, '2027-01-05')).toEqual({ from: '2027-01-05', to: '2027-01-05' });
+});
+
+describe("yesterday's summary", () => {
+  const summary = buildSummary({ range: TODAY_RANGE });
+
+  test('keeps the days that are still in the range', () => {
+    expect(restrictSummary(summary, { from: '2027-01-03', to: '2027-01-09' }).days).toHaveLength(1);
+  });
+
+  test("does not show its hours as today's", () => {
+    expect(restrictSummary(summary, { from: '2027-01-09', to: '2027-01-09' }).hours).toEqual([]);
   });
 });

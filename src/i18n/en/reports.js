@@ -29,6 +29,9 @@ export default {
   lowestOfTotal: 'Lowest {{shownCount}} of {{totalCount}}',
   stockLeft: '{{stock}} left',
   noLowStock: 'Nothing is running low.',
+  unsentInvoices_one: '1 invoice on this phone is not sent yet, so it is not counted.',
+  unsentInvoices_other:
+    '{{count}} invoices on this phone are not sent yet, so they are not counted.',
   emptyTitle: 'No sales on these dates',
   emptyMessage: 'Choose other dates to see totals and best sellers.',
   export: {

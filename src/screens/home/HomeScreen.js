@@ -1,5 +1,5 @@
 import { getPresetRange, getTaipeiDay } from '@palmtill/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
@@ -14,6 +14,7 @@ import { useActiveStore } from '../../hooks/useActiveStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useInvoiceList } from '../../hooks/useInvoices';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefreshWhileFocused } from '../../hooks/useRefreshWhileFocused';
 import { useSalesSummary } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';
 import { EInvoiceAlerts } from '../einvoice/EInvoiceAlerts';
@@ -34,9 +35,20 @@ export function HomeScreen({ navigation }) {
   const today = useToday();
   const [preset, setPreset] = useState('week');
   const range = getPresetRange(preset, today);
-  const { data: summary, error: summaryError, refetch: refetchSummary } = useSalesSummary(range);
+  const {
+    data: summary,
+    error: summaryError,
+    refetch: refetchSummary,
+  } = useSalesSummary(preset, range);
   const invoiceList = useInvoiceList(range);
   const refreshData = () => Promise.all([refetchSummary(), invoiceList.refetch()]);
+  const newestInvoiceId = invoiceList.invoices[0]?.id;
+
+  useRefreshWhileFocused(refreshData);
+  // The list also polls by itself, and the sums must include the invoices that it gains.
+  useEffect(() => {
+    refetchSummary({ cancelRefetch: false });
+  }, [refetchSummary, newestInvoiceId, today]);
 
   function renderInvoice({ item: invoice, index }) {
     const day = getTaipeiDay(invoice.issuedAt);

@@ -49,6 +49,8 @@ function StepRow({ step }) {
   if (step.isDone) {
     return (
       <ListRow
+        accessible
+        aria-label={`${title}, ${t('common.done')}`}
         title={title}
         leading={<Icon name="checkmark-circle" size={sizes.iconLarge} color="success" />}
       />

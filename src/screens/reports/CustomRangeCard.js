@@ -1,3 +1,4 @@
+import { moveRangeEnd, moveRangeStart } from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
@@ -7,23 +8,22 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/useFormat';
 
-/** Moving one end of `range` past the other moves both, so the range is never reversed. */
-export function CustomRangeCard({ range: { from, to }, today, onChange }) {
+export function CustomRangeCard({ range, today, onChange }) {
   const { t } = useTranslation();
 
   return (
     <ListCard>
       <DayRow
         label={t('reports.from')}
-        day={from}
+        day={range.from}
         maximumDay={today}
-        onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
+        onChange={(day) => onChange(moveRangeStart(range, day))}
       />
       <DayRow
         label={t('reports.to')}
-        day={to}
+        day={range.to}
         maximumDay={today}
-        onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
+        onChange={(day) => onChange(moveRangeEnd(range, day))}
       />
     </ListCard>
   );

@@ -16,7 +16,7 @@ const PERIOD_OFFSETS = [0, -1, -2];
 export function ExportSheet({ range, scope, scopeName, today, onClose }) {
   const { t } = useTranslation();
   const { formatDateRange, formatPeriod } = useFormat();
-  const exportReport = useExportReport();
+  const exportReport = useExportReport({ onDownloaded: onClose });
   const [selectedIndex, setSelectedIndex] = useState(0);
   const periods = PERIOD_OFFSETS.map((offset) => addPeriods(getPeriod(getDayStart(today)), offset));
   const options = [
@@ -29,7 +29,7 @@ export function ExportSheet({ range, scope, scopeName, today, onClose }) {
   ];
 
   function shareWorkbook() {
-    exportReport.mutate({ ...options[selectedIndex].range, scope }, { onSuccess: onClose });
+    exportReport.mutate({ ...options[selectedIndex].range, scope });
   }
 
   const footer = (

@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useActiveStore } from '../../hooks/useActiveStore';
 import { useFormat } from '../../hooks/useFormat';
+import { useQueueEntries } from '../../hooks/useQueue';
 import { useReport } from '../../hooks/useReports';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
@@ -24,6 +25,7 @@ export function ReportsScreen() {
   const store = useActiveStore();
   const ownsChain = useSession().stores.filter(({ role }) => role === 'owner').length > 1;
   const today = useToday();
+  const unsentCount = useQueueEntries().length;
   const [preset, setPreset] = useState('week');
   const [customRange, setCustomRange] = useState(() => getPresetRange('month', today));
   const [scope, setScope] = useState('store');
@@ -64,6 +66,9 @@ export function ReportsScreen() {
       )}
       {reportQuery.isRefetchError && (
         <ErrorBanner error={reportQuery.error} onRetry={reportQuery.refetch} />
+      )}
+      {unsentCount > 0 && (
+        <Banner tone="warning" message={t('reports.unsentInvoices', { count: unsentCount })} />
       )}
       <QueryState query={reportQuery}>
         {(report) => (

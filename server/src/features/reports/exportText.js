@@ -42,7 +42,7 @@ export const EXPORT_TEXT = {
     sheets: { summary: '總表', invoices: '發票', voids: '作廢', allowances: '折讓' },
     paymentMethods: { cash: '現金', card: '信用卡', mobile: '行動支付', transfer: '轉帳' },
     columns: {
-      storeName: '門市',
+      storeName: '商店',
       sellerTaxId: '賣方統編',
       from: '起日',
       to: '迄日',

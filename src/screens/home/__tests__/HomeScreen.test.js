@@ -69,3 +69,12 @@ test('Retry loads the invoices after a server failure', async () => {
 
   expect(screen.getByText('AB00000001')).toBeOnTheScreen();
 });
+
+test("another phone's sale appears within a minute", async () => {
+  const { fakeApi } = await renderApp({ fakeApi: createApiWithRange() });
+  fakeApi.addInvoice();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('1 invoice · $90')).toBeOnTheScreen();
+});
