@@ -19,11 +19,16 @@ CREATE TABLE uploads (
   next_attempt_at timestamptz DEFAULT '-infinity',
   -- The file of the open attempt, whose result Turnkey has not given yet.
   file_name text,
+  -- When that file was first found in neither Turnkey's directories nor its log.
+  file_missing_since timestamptz,
   failure_count integer NOT NULL DEFAULT 0,
-  -- An attempt ended in a network error, so the platform may already hold the document.
+  -- An attempt ended in a network error or a lost file, so the platform may hold the document.
   has_unknown_outcome boolean NOT NULL DEFAULT false,
   error_code text,
   error_message text,
+  -- The owner resolved this failure with the tax office. It stays failed, but raises no alert.
+  settled_at timestamptz CHECK (settled_at IS NULL OR state = 'failed'),
+  settled_by uuid REFERENCES users,
   UNIQUE (document_id, message_type),
   CHECK (file_name IS NULL OR next_attempt_at IS NULL),
   CHECK (state <> 'uploaded' OR (file_name IS NULL AND next_attempt_at IS NULL))
@@ -42,5 +47,7 @@ CREATE TABLE unused_number_reports (
   -- [{ "start": 1413, "end": 1449 }]
   intervals jsonb NOT NULL,
   unused_count integer NOT NULL,
+  -- The platform may hold an earlier report of this segment.
+  is_correction boolean NOT NULL,
   UNIQUE (range_id, segment_start)
 );

@@ -15,9 +15,13 @@ paths:
   /uploads/failed:
     get:
       operationId: listFailedUploads
-      summary: List the uploads that wait for Retry or a correction, oldest first. Owner only.
+      summary: List failed uploads, oldest first. Owner only.
       parameters:
         - $ref: './common.yaml#/components/parameters/StoreId'
+        - name: isSettled
+          in: query
+          description: Lists the settled failures instead of the open ones.
+          schema: { type: boolean }
         - name: cursor
           in: query
           schema: { type: integer, minimum: 0, maximum: 999999999999 }
@@ -56,6 +60,21 @@ paths:
         '204':
           description: The invoice has these values.
         default: { $ref: './common.yaml#/components/responses/Error' }
+  /uploads/settlement:
+    put:
+      operationId: updateUploadSettlement
+      summary: Mark failed uploads as settled with the tax office, or reopen them. Owner only.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/StoreId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UploadSettlement' }
+      responses:
+        '204':
+          description: Saved. The uploads stay failed.
+        default: { $ref: './common.yaml#/components/responses/Error' }
   /unused-number-reports:
     get:
       operationId: listUnusedNumberReports
@@ -79,13 +98,14 @@ components:
       required: [pendingCount, failedCount, uploadedCount, oldestUnsentAt, sellerApproved]
       properties:
         pendingCount: { type: integer }
-        failedCount: { type: integer }
+        failedCount: { type: integer, description: Without the settled failures. }
+        settledCount: { type: integer }
         uploadedCount: { type: integer, description: Of the current period. }
         oldestUnsentAt:
           type: string
           format: date-time
           nullable: true
-          description: The time of the oldest document that the platform has not accepted.
+          description: The time of the oldest document that is neither accepted nor settled.
         nextAttemptAt:
           type: string
           format: date-time
@@ -104,7 +124,6 @@ components:
       additionalProperties: false
       required:
         - id
-        - state
         - messageType
         - invoiceId
         - number
@@ -118,9 +137,10 @@ components:
         - errorMessage
         - cause
         - isCorrectable
+        - isSettleable
+        - settledAt
       properties:
         id: { type: integer }
-        state: { type: string, enum: [failed] }
         messageType: { type: string, enum: [F0401, F0501, G0401, G0501, E0402] }
         invoiceId: { type: string, format: uuid, nullable: true }
         number: { type: string, description: The invoice's number. For E0402 it is the prefix. }
@@ -135,6 +155,7 @@ components:
         cause:
           type: string
           enum:
+            - fileLost
             - sellerNotConfigured
             - sellerNotApproved
             - invalidContent
@@ -147,8 +168,23 @@ components:
             - rangeNotAssigned
             - donationCodeInvalid
             - futureDate
+            - originalSettled
+            - reportedNumbersIssued
             - refused
         isCorrectable: { type: boolean }
+        isSettleable: { type: boolean }
+        settledAt: { type: string, format: date-time, nullable: true }
+    UploadSettlement:
+      type: object
+      additionalProperties: false
+      required: [uploadIds, isSettled]
+      properties:
+        uploadIds:
+          type: array
+          minItems: 1
+          maxItems: 10000
+          items: { type: integer, minimum: 1, maximum: 999999999999 }
+        isSettled: { type: boolean }
     UploadCorrection:
       type: object
       additionalProperties: false
@@ -160,8 +196,9 @@ components:
     UnusedNumberReport:
       type: object
       additionalProperties: false
-      required: [period, unusedCount, uploadState]
+      required: [period, unusedCount, uploadState, isSettled]
       properties:
         period: { type: string }
         unusedCount: { type: integer }
-        uploadState: { type: string, enum: [pending, uploaded, failed] }
+        uploadState: { $ref: './invoices.yaml#/components/schemas/DocumentUploadState' }
+        isSettled: { type: boolean }

@@ -1,22 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQueueActions, useQueueSummary } from './useQueue';
+import { useQueueActions, useQueueEntries, useQueueSummary } from './useQueue';
 import { useStoreMutation } from './useStoreMutation';
 import { useStorePagedQuery } from './useStorePagedQuery';
 import { useStoreQuery } from './useStoreQuery';
-
-const PENDING_POLL_INTERVAL_MS = 2000;
-const IDLE_POLL_INTERVAL_MS = 60_000;
-
-function getPollInterval(hasPendingUpload) {
-  return hasPendingUpload ? PENDING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
-}
+import { useUploadPolling } from './useUploadPolling';
 
 function useUploadSummary() {
-  const isFocused = useIsFocused();
   return useStoreQuery({
     queryKey: ['uploadSummary'],
     queryFn: (api) => api.uploads.getSummary(),
-    refetchInterval: ({ state }) => isFocused && getPollInterval(state.data?.pendingCount > 0),
+    refetchInterval: useUploadPolling((summary) => summary.pendingCount > 0),
     persist: true,
   });
 }
@@ -32,19 +24,36 @@ export function useUploadStatus() {
     queuedCount: queue.pendingCount,
     pendingCount: queue.pendingCount + (summary?.pendingCount ?? 0),
     failedCount: queue.failedCount + (summary?.failedCount ?? 0),
+    settledCount: summary?.settledCount ?? 0,
     oldestUnsentAt,
   };
 }
 
-/** Lists the server's failed uploads. It polls, because a retried upload can fail again. */
-export function useFailedUploads() {
-  const isFocused = useIsFocused();
-  return useStorePagedQuery({
-    queryKey: ['failedUploads'],
-    fetchPage: (api, cursor) => api.uploads.listFailedUploads(cursor),
-    refetchInterval: ({ state }) =>
-      isFocused && PENDING_POLL_INTERVAL_MS * (state.data?.pages.length ?? 1),
+/** Presents a queue entry that our server refused like an upload that the platform refused. */
+function toFailedUpload({ invoice, error }) {
+  return {
+    id: invoice.id,
+    invoiceId: invoice.id,
+    messageType: 'F0401',
+    number: invoice.number,
+    documentAt: invoice.issuedAt,
+    amount: invoice.total,
+    syncError: error,
+  };
+}
+
+/** Returns the settled or the open failures as `uploads`, and the server's paged `query`. */
+export function useFailedUploads({ isSettled }) {
+  const query = useStorePagedQuery({
+    queryKey: ['failedUploads', { isSettled }],
+    fetchPage: (api, cursor) => api.uploads.listFailedUploads({ cursor, isSettled }),
+    // A retried upload can fail again.
+    refetchInterval: useUploadPolling(() => true),
   });
+  const refusedEntries = useQueueEntries().filter(
+    ({ status }) => !isSettled && status === 'failed',
+  );
+  return { query, uploads: [...refusedEntries.map(toFailedUpload), ...(query.data ?? [])] };
 }
 
 /** Sends this phone's queue, then has the server repeat its failed and delayed uploads. */
@@ -64,13 +73,20 @@ export function useCorrectInvoice() {
   });
 }
 
+/** Takes `{ uploadIds, isSettled }`. */
+export function useUpdateSettlement() {
+  return useStoreMutation({
+    mutationFn: (api, settlement) => api.uploads.updateSettlement(settlement),
+  });
+}
+
 export function useUnusedNumberReports() {
-  const isFocused = useIsFocused();
   return useStoreQuery({
     queryKey: ['unusedNumberReports'],
     queryFn: (api) => api.uploads.listUnusedNumberReports(),
-    refetchInterval: ({ state }) =>
-      isFocused && getPollInterval(state.data?.some((report) => report.uploadState === 'pending')),
+    refetchInterval: useUploadPolling((reports) =>
+      reports.some((report) => report.uploadState === 'pending'),
+    ),
     persist: true,
   });
 }

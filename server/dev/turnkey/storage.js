@@ -5,11 +5,11 @@ import { createPool } from '../../src/db/pool.js';
 import { getSourceDirectory } from '../../src/einvoice/turnkeyFiles.js';
 import { createLogger } from '../../src/logger.js';
 import {
+  createDatabase,
   dropDatabase,
   getDatabaseName,
   getDatabaseUrl,
   queryServer,
-  quoteDatabaseName,
 } from '../database.js';
 import { SIMULATED_MESSAGE_TYPES } from './documents.js';
 
@@ -32,11 +32,7 @@ export async function openStorage({ databaseUrl, directory }) {
   const databases = await queryServer('SELECT FROM pg_database WHERE datname = $1', [
     getDatabaseName(databaseUrl),
   ]);
-  if (databases.length === 0) {
-    await queryServer(
-      `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} ENCODING 'UTF8' TEMPLATE template0`,
-    );
-  }
+  if (databases.length === 0) await createDatabase(databaseUrl);
   const pool = createPool(databaseUrl, createLogger({ level: 'error' }));
   await pool.query(await readFile(new URL('schema.sql', import.meta.url), 'utf8'));
   return pool;

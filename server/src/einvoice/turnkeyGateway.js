@@ -1,7 +1,7 @@
 import { access, constants, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getSourceDirectory, parseAttemptFileName } from './turnkeyFiles.js';
-import { findResults } from './turnkeyLog.js';
+import { findLoggedFileNames, findResults } from './turnkeyLog.js';
 
 function ignoreMissingFile(error) {
   if (error.code !== 'ENOENT') throw error;
@@ -36,11 +36,26 @@ export function createTurnkeyGateway({ directory, pool }) {
     return fileNames.map(parseAttemptFileName).filter(Boolean);
   }
 
+  /** Returns those of `files` that are neither staged, nor in SRC, nor in Turnkey's log. */
+  async function findMissingFiles(files) {
+    // Read in the order in which a file moves, so that one that moves meanwhile is still found.
+    const fileNameLists = [(await listStagedFiles()).map((file) => file.fileName)];
+    for (const messageType of new Set(files.map((file) => file.messageType))) {
+      fileNameLists.push(await readdir(getSourceDirectory(directory, messageType)));
+    }
+    const fileNames = files.map((file) => file.fileName);
+    fileNameLists.push(await findLoggedFileNames(pool, fileNames));
+
+    const foundFileNames = new Set(fileNameLists.flat());
+    return files.filter((file) => !foundFileNames.has(file.fileName));
+  }
+
   return {
     stageFile,
     publishFile,
     discardFile,
     listStagedFiles,
+    findMissingFiles,
     findResults: (fileNames) => findResults(pool, fileNames),
   };
 }

@@ -3,13 +3,19 @@ import { ATTEMPT_FILE_NAME_LENGTH } from './turnkeyFiles.js';
 
 const PLATFORM_CODE_PATTERN = /\[(E\d{4})\]/;
 
+const LOGGED_FILES_SQL = `
+  SELECT right(detail.filename, ${ATTEMPT_FILE_NAME_LENGTH}) AS file_name,
+         seqno, subseqno, message.uuid, message.status
+  FROM turnkey_message_log_detail detail
+  JOIN turnkey_message_log message USING (seqno, subseqno)
+  WHERE detail.task = 'UpCast' AND message.in_out_bound = 'O'
+    AND right(detail.filename, ${ATTEMPT_FILE_NAME_LENGTH}) = ANY ($1::text[])`;
+
 // An event is matched by the message's own key, or else by the uuid of its package. The platform's
 // refusal (-022) of another file in that package says nothing about this one.
 const RESULTS_SQL = `
-  SELECT right(detail.filename, ${ATTEMPT_FILE_NAME_LENGTH}) AS file_name, message.status,
-         event.errorcode AS turnkey_code, event.error_message
-  FROM turnkey_message_log_detail detail
-  JOIN turnkey_message_log message USING (seqno, subseqno)
+  SELECT message.file_name, message.status, event.errorcode AS turnkey_code, event.error_message
+  FROM (${LOGGED_FILES_SQL}) message
   LEFT JOIN LATERAL (
     SELECT errorcode,
            concat(message1, message2, message3, message4, message5, message6) AS error_message
@@ -21,9 +27,13 @@ const RESULTS_SQL = `
              eventdts DESC
     LIMIT 1
   ) event ON true
-  WHERE detail.task = 'UpCast'
-    AND right(detail.filename, ${ATTEMPT_FILE_NAME_LENGTH}) = ANY ($1::text[])
-    AND message.in_out_bound = 'O' AND message.status IN ('C', 'E')`;
+  WHERE message.status IN ('C', 'E')`;
+
+/** Returns those of `fileNames` that Turnkey has logged, with any status. */
+export async function findLoggedFileNames(db, fileNames) {
+  const rows = await queryRows(db, LOGGED_FILES_SQL, [fileNames], { prepare: false });
+  return rows.map((row) => row.fileName);
+}
 
 /**
  * Returns `{ fileName, isAccepted, errorCode, errorMessage }` for each of `fileNames` that ended as

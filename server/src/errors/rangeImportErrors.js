@@ -4,4 +4,8 @@ export const rangeImportErrors = {
   RANGE_PERIOD_UNREADABLE: { status: 400, message: 'A period is written as 116/01 ~ 116/02.' },
   RANGE_REPEATED_IN_FILE: { status: 400, message: 'An earlier row has some of these numbers.' },
   RANGE_SPLIT_UNALIGNED: { status: 400, message: 'A range is split in whole booklets of 50.' },
+  RANGE_BRANCH_INCOMPLETE: {
+    status: 409,
+    message: 'A zero-rated store needs its customs mark and reason before it receives numbers.',
+  },
 };

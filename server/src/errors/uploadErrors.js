@@ -7,4 +7,8 @@ export const uploadErrors = {
     status: 409,
     message: 'Only a rejected invoice with a carrier or donation code can be corrected.',
   },
+  UPLOAD_NOT_SETTLEABLE: {
+    status: 409,
+    message: 'Only a failed upload whose cause can be permanent can be settled or reopened.',
+  },
 };

@@ -140,6 +140,7 @@ describe('an import', () => {
   test.each([
     ['RANGE_OTHER_TAX_ID', (owner) => addStore(server, owner, { taxId: '04595252' }), 1199],
     ['NOT_FOUND', () => createOwner(server), 1199],
+    ['RANGE_BRANCH_INCOMPLETE', (owner) => addStore(server, owner, { taxType: 'zero' }), 1199],
     ['RANGE_SPLIT_UNALIGNED', (owner) => addStore(server, owner), 1060],
   ])('stores nothing if one part is refused with %s', async (code, createBranch, end) => {
     const owner = await createOwner(server);

@@ -58,8 +58,13 @@ export async function fetchUploadSummary(member) {
   return (await member.client.get('/uploads/summary').expect(200)).body;
 }
 
-export async function fetchFailedUploads(owner) {
-  return (await owner.client.get('/uploads/failed').expect(200)).body.items;
+export async function fetchFailedUploads(owner, query = {}) {
+  return (await owner.client.get('/uploads/failed').query(query).expect(200)).body.items;
+}
+
+export function putSettlement(owner, uploads, isSettled = true) {
+  const uploadIds = uploads.map((upload) => upload.id);
+  return owner.client.put('/uploads/settlement').send({ uploadIds, isSettled });
 }
 
 export async function listAcceptedTypes({ simulator }) {

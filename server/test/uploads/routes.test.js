@@ -1,7 +1,15 @@
 import { describe, expect, test, vi } from 'vitest';
 import { parseSellerAllowlist } from '../../src/einvoice/sellerAllowlist.js';
 import { createOwner } from '../factories/accounts.js';
-import { createSale, createSeller, fetchInvoice, issueInvoice } from '../factories/invoices.js';
+import {
+  createSale,
+  createSeller,
+  fetchInvoice,
+  issueAllowance,
+  issueInvoice,
+  postAllowanceVoid,
+  postVoid,
+} from '../factories/invoices.js';
 import { parseMessage } from '../factories/messages.js';
 import { createTestRange, reserveTestBlock } from '../factories/numbers.js';
 import {
@@ -9,6 +17,7 @@ import {
   fetchUploadState,
   fetchUploadSummary,
   listAcceptedTypes,
+  putSettlement,
   rejectUploads,
   runUploadRound,
   setUpUploadServer,
@@ -111,6 +120,108 @@ describe('a correction', () => {
     const response = await postCorrection({ seller: await createOwner(server), invoice });
 
     expect(response.body.code).toBe('NOT_FOUND');
+  });
+});
+
+describe('a settlement', () => {
+  async function createRejectedSale(errorCode) {
+    const sale = await createSale(server);
+    await rejectUploads(server, errorCode);
+    return { ...sale, uploads: await fetchFailedUploads(sale.seller) };
+  }
+
+  async function createSettledSale() {
+    const sale = await createRejectedSale('E0201');
+    await putSettlement(sale.seller, sale.uploads).expect(204);
+    return sale;
+  }
+
+  test('ends the alert, and leaves the invoice failed', async () => {
+    const sale = await createSettledSale();
+
+    const summary = await fetchUploadSummary(sale.seller);
+
+    expect(summary).toMatchObject({ failedCount: 0, settledCount: 1, oldestUnsentAt: null });
+    expect(await fetchUploadState(sale)).toBe('failed');
+  });
+
+  test('that is repeated keeps its first time', async () => {
+    const { seller, uploads } = await createSettledSale();
+    server.clock.advance(1000);
+
+    await putSettlement(seller, uploads).expect(204);
+
+    expect(await fetchFailedUploads(seller, { isSettled: true })).toMatchObject([
+      { settledAt: '2027-01-08T06:00:00.000Z' },
+    ]);
+  });
+
+  test('excludes the upload from Retry', async () => {
+    const { seller } = await createSettledSale();
+
+    await seller.client.post('/uploads/retry').expect(200);
+    await runUploadRound(server);
+
+    expect(await listAcceptedTypes(server)).toEqual([]);
+  });
+
+  test('that is removed returns the upload to the failed list', async () => {
+    const { seller, uploads } = await createSettledSale();
+
+    await putSettlement(seller, uploads, false).expect(204);
+
+    expect(await fetchFailedUploads(seller, { isSettled: false })).toEqual(uploads);
+  });
+
+  test("of a duplicate fails the invoice's void, which would void the other document", async () => {
+    const { seller, invoice } = await createSettledSale();
+    await postVoid(seller, invoice);
+
+    await runUploadRound(server);
+
+    expect(await fetchFailedUploads(seller)).toMatchObject([
+      { messageType: 'F0501', cause: 'originalSettled' },
+    ]);
+  });
+
+  test('of an allowance fails its void, but lets the next allowance through', async () => {
+    const { seller, invoice } = await createSale(server);
+    await runUploadRound(server);
+    await postAllowanceVoid(seller, await issueAllowance(seller, invoice));
+    await issueAllowance(seller, invoice);
+    await rejectUploads(server, 'E0221');
+    await putSettlement(seller, await fetchFailedUploads(seller)).expect(204);
+    await runUploadRound(server);
+    await putSettlement(seller, await fetchFailedUploads(seller)).expect(204);
+
+    await runUploadRound(server);
+
+    expect(await listAcceptedTypes(server)).toEqual(['F0401', 'G0401']);
+  });
+
+  test('is refused for a cause that the operator can remove', async () => {
+    const { seller, uploads } = await createRejectedSale('E0301');
+
+    const response = await putSettlement(seller, uploads);
+
+    expect(response.body.code).toBe('UPLOAD_NOT_SETTLEABLE');
+  });
+
+  test('is refused for an upload that Retry has made pending', async () => {
+    const { seller, uploads } = await createRejectedSale('E0207');
+    await seller.client.post('/uploads/retry');
+
+    const response = await putSettlement(seller, uploads);
+
+    expect(response.body.code).toBe('UPLOAD_NOT_SETTLEABLE');
+  });
+
+  test("is refused for another store's upload", async () => {
+    const { uploads } = await createRejectedSale('E0207');
+
+    const response = await putSettlement(await createOwner(server), uploads);
+
+    expect(response.body.code).toBe('UPLOAD_NOT_SETTLEABLE');
   });
 });
 

@@ -1,12 +1,15 @@
 import { formatInvoiceNumber } from '@palmtill/domain';
 import * as fc from 'fast-check';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { listUnusedSegments } from '../../src/features/unusedNumbers/segments.js';
 import { reportUnusedNumbers } from '../../src/features/unusedNumbers/service.js';
+import { createOwner } from '../factories/accounts.js';
+import { createTestProduct } from '../factories/catalog.js';
 import {
   createSale,
   createSeller,
   createSellingCashier,
+  equipSeller,
   issueInvoice,
   postVoid,
 } from '../factories/invoices.js';
@@ -14,6 +17,7 @@ import { parseMessage } from '../factories/messages.js';
 import { createTestRange } from '../factories/numbers.js';
 import {
   fetchFailedUploads,
+  putSettlement,
   rejectUploads,
   runRoundInMode,
   runUploadRound,
@@ -62,8 +66,9 @@ async function sellFromBlock(seller, seed) {
   const blockNumbers = listNumbers('AB', [seller.nextSerial, seller.nextSerial + 49]);
   const [numbers] = fc.sample(fc.subarray(blockNumbers, { minLength: 15 }), { seed, numRuns: 1 });
   const invoices = [];
-  for (const number of numbers)
+  for (const number of numbers) {
     invoices.push(await issueInvoice(server, seller, { number, issuedAt: TEST_START_TIME }));
+  }
   return invoices;
 }
 
@@ -93,7 +98,9 @@ test('two workers queue one report', async () => {
   await Promise.all([queueReportsAt(REPORT_TIME), queueReportsAt(REPORT_TIME)]);
 
   const response = await seller.client.get('/unused-number-reports');
-  expect(response.body).toEqual([{ period: '202701', unusedCount: 199, uploadState: 'pending' }]);
+  expect(response.body).toEqual([
+    { period: '202701', unusedCount: 199, uploadState: 'pending', isSettled: false },
+  ]);
 });
 
 test('a late offline invoice leads to a second report without its number', async () => {
@@ -116,6 +123,51 @@ test('a second report waits until Turnkey has finished the first', async () => {
   await uploadReportsAt(REPORT_TIME);
 
   expect(await listAcceptedReports()).toHaveLength(1);
+});
+
+describe('a late invoice that takes the only reported number', () => {
+  async function createSingleNumberSeller() {
+    const owner = await createOwner(server);
+    await createTestRange(server.dependencies, owner.actor, { start: 10, end: 10 });
+    return equipSeller(server, owner, await createTestProduct(server.dependencies, owner.actor));
+  }
+
+  async function issueAfterReport() {
+    const seller = await createSingleNumberSeller();
+    await uploadReportsAt(REPORT_TIME);
+    await issueInvoice(server, seller, LATE_INVOICE);
+    return seller;
+  }
+
+  test('lists the report as failed, and sends no empty one', async () => {
+    const seller = await issueAfterReport();
+
+    await uploadReportsAt(REPORT_TIME);
+
+    expect(await fetchFailedUploads(seller)).toMatchObject([{ cause: 'reportedNumbersIssued' }]);
+    expect(await listAcceptedReports()).toHaveLength(1);
+  });
+
+  test('shows the period as settled once the owner has settled the report', async () => {
+    const seller = await issueAfterReport();
+    await uploadReportsAt(REPORT_TIME);
+
+    await putSettlement(seller, await fetchFailedUploads(seller)).expect(204);
+
+    const response = await seller.client.get('/unused-number-reports');
+    expect(response.body).toMatchObject([{ uploadState: 'failed', isSettled: true }]);
+  });
+
+  test('removes a report that the platform never accepted', async () => {
+    const seller = await createSingleNumberSeller();
+    await queueReportsAt(REPORT_TIME);
+    await rejectUploads(server, '-003');
+    await issueInvoice(server, seller, LATE_INVOICE);
+
+    await uploadReportsAt(REPORT_TIME);
+
+    expect(await fetchFailedUploads(seller)).toEqual([]);
+  });
 });
 
 test('a rejected report is listed with its period and prefix', async () => {

@@ -1,6 +1,8 @@
-import { readdir, rename } from 'node:fs/promises';
+import { readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { getSourceDirectory } from '../../src/einvoice/turnkeyFiles.js';
+import { failLostAttempts } from '../../src/features/uploads/results.js';
 import { runUploadCycle, startUploadWorker } from '../../src/features/uploads/worker.js';
 import {
   createSale,
@@ -12,10 +14,12 @@ import {
 } from '../factories/invoices.js';
 import { parseMessage } from '../factories/messages.js';
 import {
+  fetchFailedUploads,
   fetchUploadState,
   fetchUploadSummary,
   listAcceptedTypes,
   rejectUploads,
+  runRoundInMode,
   runUploadRound,
   setUpUploadServer,
 } from '../factories/uploads.js';
@@ -155,6 +159,64 @@ describe('two workers', () => {
     await rejectUploads(server, 'E0613');
 
     expect(await fetchUploadState(sale)).toBe('pending');
+  });
+});
+
+describe('the check for lost files', () => {
+  const TIMEOUT_MS = 30 * 60_000;
+
+  async function checkTwice(intervalMs) {
+    await failLostAttempts(server.dependencies);
+    server.clock.advance(intervalMs);
+    await failLostAttempts(server.dependencies);
+  }
+
+  async function createSaleWithDeletedFile() {
+    const sale = await createSale(server);
+    await runUploadCycle(server.dependencies);
+    const [fileName] = await listSourceFiles();
+    await rm(path.join(getSourceDirectory(server.simulator.directory, 'F0401'), fileName));
+    return sale;
+  }
+
+  test('fails an attempt whose file has been missing for 30 minutes', async () => {
+    const { seller } = await createSaleWithDeletedFile();
+
+    await checkTwice(TIMEOUT_MS);
+
+    expect(await fetchFailedUploads(seller)).toMatchObject([{ cause: 'fileLost' }]);
+  });
+
+  test('counts the timeout from the first check that missed the file', async () => {
+    const sale = await createSaleWithDeletedFile();
+    server.clock.advance(TIMEOUT_MS);
+
+    await checkTwice(TIMEOUT_MS - 1);
+
+    expect(await fetchUploadState(sale)).toBe('pending');
+  });
+
+  test.each(['down', 'stall'])('leaves an attempt open in mode %s', async (mode) => {
+    const sale = await createSale(server);
+    await runRoundInMode(server, mode);
+
+    await checkTwice(TIMEOUT_MS);
+
+    expect(await fetchUploadState(sale)).toBe('pending');
+  });
+
+  test('lets Retry complete an accepted invoice whose log entry was lost', async () => {
+    const sale = await createSale(server);
+    await runUploadCycle(server.dependencies);
+    await server.simulator.processMessages();
+    await server.simulator.pool.query('DELETE FROM turnkey_message_log_detail');
+    await checkTwice(TIMEOUT_MS);
+
+    await sale.seller.client.post('/uploads/retry').expect(200);
+    await runUploadRound(server);
+
+    expect(await fetchUploadState(sale)).toBe('uploaded');
+    expect(await listAcceptedTypes(server)).toEqual(['F0401']);
   });
 });
 

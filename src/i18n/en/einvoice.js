@@ -25,7 +25,8 @@ export default {
     uploaded: 'Uploaded',
     retry: 'Retry now',
     retrying: 'Sending again',
-    nothingToRetry: 'Everything is uploaded',
+    nothingToRetry: 'Nothing is waiting to upload',
+    settled: '{{countText}} settled without upload',
     seeCauses: 'See why',
     offline: "You're offline. These counts will update when you reconnect.",
     offlineQueued_one:
@@ -55,8 +56,8 @@ export default {
     pending_other: 'Reporting {{countText}} unused numbers to the government.',
     uploaded_one: '{{countText}} unused number reported.',
     uploaded_other: '{{countText}} unused numbers reported.',
-    failed_one: 'The report of {{countText}} unused number failed. It is due by the 10th.',
-    failed_other: 'The report of {{countText}} unused numbers failed. It is due by the 10th.',
+    failed: 'The report of unused numbers failed. It is due by the 10th after the period.',
+    settled: 'You settled the failed report of unused numbers.',
   },
   range: {
     statuses: { unused: 'Ready', inUse: 'In use', usedUp: 'Used up', ended: 'Ended' },
@@ -150,7 +151,9 @@ export default {
   failed: {
     title: 'Failed uploads',
     emptyTitle: 'No failed uploads',
-    allAccepted: 'The government has accepted everything.',
+    open: 'To do',
+    settled: 'Settled',
+    nothingToDo: 'Nothing needs your attention.',
     stillPending_one: '{{count}} upload is on its way.',
     stillPending_other: '{{count}} uploads are on their way.',
     platformMessage: 'For the operator: {{message}}',
@@ -163,6 +166,8 @@ export default {
     },
   },
   causes: {
+    fileLost:
+      'It was lost on its way to the government. Retry, and tell the operator if it happens again.',
     sellerNotConfigured:
       "Uploading isn't set up for your tax ID. Ask the operator of your Palmtill service, then retry.",
     sellerNotApproved:
@@ -184,7 +189,21 @@ export default {
       "This number isn't assigned to your tax ID for this period. Check your numbers on the e-invoice platform, then retry.",
     donationCodeInvalid: "The government doesn't know this donation code. Correct it and resend.",
     futureDate: 'It was dated in the future. Retry once that time has passed.',
+    originalSettled:
+      "The original was never uploaded, so this can't be either. Settle it with your tax office too.",
+    reportedNumbersIssued:
+      'Late invoices used numbers that were already reported as unused. Correct the report on the e-invoice platform, or ask your tax office.',
     refused: 'The government refused it. Retry, or ask the operator of your Palmtill service.',
+  },
+  settlement: {
+    open: 'Mark as settled',
+    title: 'Mark {{document}} as settled?',
+    message:
+      "Do this only after you have resolved it with your tax office. It won't be uploaded, and Palmtill stops warning you about it.",
+    includeOthers_one: 'Also {{count}} more with this cause',
+    includeOthers_other: 'Also {{count}} more with this cause',
+    settledOn: 'Settled on {{day}}, not uploaded',
+    reopen: 'Reopen',
   },
   correction: {
     open: 'Correct and resend',

@@ -16,7 +16,7 @@ export function CorrectionSheet({ upload, onClose, onProofRequired }) {
   const toast = useToast();
   const { invoiceId, number, buyerTaxId } = upload;
   const mutation = useCorrectInvoice();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(buyerSchema),
     defaultValues: { buyerTaxId, carrier: upload.carrier, donationCode: upload.donationCode },
   });
@@ -35,6 +35,7 @@ export function CorrectionSheet({ upload, onClose, onProofRequired }) {
     <BottomSheet
       visible
       title={t('einvoice.correction.title', { number })}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <>
@@ -56,6 +57,7 @@ export function CorrectionSheet({ upload, onClose, onProofRequired }) {
         label={t('einvoice.correction.carrier')}
         autoCapitalize="characters"
         autoCorrect={false}
+        keyboardType="ascii-capable"
       />
       {!buyerTaxId && (
         <FormTextField

@@ -11,7 +11,13 @@ import { formatNumber } from '../../utils/formatNumber';
 import { RangeCard } from './RangeCard';
 
 const PERIOD_PAGE_SIZE = 6;
-const TONE_BY_STATE = { scheduled: 'info', pending: 'info', uploaded: 'success', failed: 'error' };
+const TONE_BY_STATE = {
+  scheduled: 'info',
+  pending: 'info',
+  uploaded: 'success',
+  failed: 'error',
+  settled: 'neutral',
+};
 
 /** The last ended period with the state of its unused-number report, and earlier ones on request. */
 export function EndedPeriods({ groups, currentPeriod }) {
@@ -40,18 +46,24 @@ export function EndedPeriods({ groups, currentPeriod }) {
   );
 }
 
+function getReportState(report) {
+  if (!report) return 'scheduled';
+  return report.isSettled ? 'settled' : report.uploadState;
+}
+
 function ReportBanner({ period, ranges, reports }) {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormat();
   const navigation = useNavigation();
   const unusedCount = sumBy(ranges, (range) => range.remaining);
-  const state = reports.find((report) => report.period === period)?.uploadState ?? 'scheduled';
+  const state = getReportState(reports.find((report) => report.period === period));
   const causeAction = {
     label: t('einvoice.alerts.view'),
     onPress: () => navigation.navigate('FailedUploads'),
   };
 
-  if (unusedCount === 0) {
+  // A report can also fail because late invoices have used all of its numbers.
+  if (unusedCount === 0 && state !== 'failed') {
     return null;
   }
   return (

@@ -5,39 +5,47 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Spinner } from '../../components/Spinner';
-import { useQueueEntries } from '../../hooks/useQueue';
-import { useFailedUploads, useUploadStatus } from '../../hooks/useUploads';
+import { useToast } from '../../hooks/useToast';
+import { useFailedUploads, useUpdateSettlement, useUploadStatus } from '../../hooks/useUploads';
+import { formatNumber } from '../../utils/formatNumber';
 import { CorrectionSheet } from './CorrectionSheet';
 import { FailedUploadRow } from './FailedUploadRow';
 import { RetryUploadsButton } from './RetryUploadsButton';
+import { SettlementDialog } from './SettlementDialog';
 
-/** Presents a queue entry that our server refused like an upload that the platform refused. */
-function toFailedUpload({ invoice, error }) {
-  return {
-    id: invoice.id,
-    invoiceId: invoice.id,
-    messageType: 'F0401',
-    number: invoice.number,
-    documentAt: invoice.issuedAt,
-    amount: invoice.total,
-    syncError: error,
-  };
-}
-
-export function FailedUploadsScreen({ navigation }) {
+export function FailedUploadsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useFailedUploads();
-  const refusedEntries = useQueueEntries().filter((entry) => entry.status === 'failed');
-  const uploads = [...refusedEntries.map(toFailedUpload), ...(query.data ?? [])];
-  const [correctedUpload, setCorrectedUpload] = useState(null);
+  const toast = useToast();
+  const status = useUploadStatus();
+  const [isSettledSelected, setIsSettledSelected] = useState(Boolean(route.params?.isSettled));
+  const isSettled = isSettledSelected && status.settledCount > 0;
+  const { query, uploads } = useFailedUploads({ isSettled });
+  const settlement = useUpdateSettlement();
+  const [uploadToCorrect, setUploadToCorrect] = useState(null);
+  const [uploadToSettle, setUploadToSettle] = useState(null);
   const openInvoice = (invoiceId) => navigation.navigate('InvoiceDetail', { invoiceId });
+
+  function reopenUpload({ id }) {
+    settlement.mutate({ uploadIds: [id], isSettled: false }, { onError: toast.showError });
+  }
+
+  const hasStaleRows = uploads.length > 0 && query.isError;
+  const header = (
+    <>
+      {status.settledCount > 0 && (
+        <SettlementFilter status={status} value={isSettled} onChange={setIsSettledSelected} />
+      )}
+      {hasStaleRows && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+    </>
+  );
 
   return (
     <Screen
       title={t('einvoice.failed.title')}
       scroll={false}
-      footer={uploads.length > 0 && <RetryUploadsButton />}
+      footer={!isSettled && uploads.length > 0 && <RetryUploadsButton />}
     >
       <List
         data={uploads}
@@ -46,30 +54,50 @@ export function FailedUploadsScreen({ navigation }) {
           <FailedUploadRow
             upload={item}
             onOpenInvoice={openInvoice}
-            onCorrect={setCorrectedUpload}
+            onCorrect={setUploadToCorrect}
+            onSettle={setUploadToSettle}
+            onReopen={reopenUpload}
           />
         )}
-        header={uploads.length > 0 && query.isError && <ErrorBanner error={query.error} />}
+        header={(status.settledCount > 0 || hasStaleRows) && header}
         footer={query.isFetchingNextPage && <Spinner />}
-        empty={<QueryState query={query}>{() => <NoFailedUploads />}</QueryState>}
+        empty={<QueryState query={query}>{() => <NoFailedUploads status={status} />}</QueryState>}
         onRefresh={query.refetch}
         onEndReached={query.loadMore}
       />
-      {correctedUpload !== null && (
+      {uploadToCorrect !== null && (
         <CorrectionSheet
-          upload={correctedUpload}
-          onClose={() => setCorrectedUpload(null)}
+          upload={uploadToCorrect}
+          onClose={() => setUploadToCorrect(null)}
           onProofRequired={openInvoice}
+        />
+      )}
+      {uploadToSettle !== null && (
+        <SettlementDialog
+          upload={uploadToSettle}
+          listedUploads={uploads}
+          onClose={() => setUploadToSettle(null)}
         />
       )}
     </Screen>
   );
 }
 
-function NoFailedUploads() {
+function SettlementFilter({ status: { failedCount, settledCount }, ...controlProps }) {
   const { t } = useTranslation();
-  const { pendingCount } = useUploadStatus();
-  const messageKey = pendingCount > 0 ? 'stillPending' : 'allAccepted';
+  const options = [
+    { value: false, label: `${t('einvoice.failed.open')} ${formatNumber(failedCount)}` },
+    { value: true, label: `${t('einvoice.failed.settled')} ${formatNumber(settledCount)}` },
+  ];
+
+  return (
+    <SegmentedControl label={t('einvoice.failed.title')} options={options} {...controlProps} />
+  );
+}
+
+function NoFailedUploads({ status: { pendingCount } }) {
+  const { t } = useTranslation();
+  const messageKey = pendingCount > 0 ? 'stillPending' : 'nothingToDo';
 
   return (
     <EmptyState

@@ -1,14 +1,21 @@
-import { LOW_NUMBER_THRESHOLD, addPeriods, getPeriodStart, sumBy } from '@palmtill/domain';
+import {
+  LOW_NUMBER_THRESHOLD,
+  addPeriods,
+  getPeriodStart,
+  needsNextPeriodNumbers,
+  sumBy,
+} from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Section';
+import { useClockValue } from '../../hooks/useClockValue';
 import { useFormat } from '../../hooks/useFormat';
 import { RangeCard } from './RangeCard';
 
 /** The ranges of the current period or a later one. */
 export function OpenPeriodSection({ period, ranges, currentPeriod }) {
   const { t } = useTranslation();
-  const { formatMonthDay, formatPeriod } = useFormat();
+  const { formatPeriod } = useFormat();
   const isCurrent = period === currentPeriod;
   const detailByPeriod = {
     [currentPeriod]: t('einvoice.periods.current'),
@@ -18,18 +25,26 @@ export function OpenPeriodSection({ period, ranges, currentPeriod }) {
   return (
     <Section title={formatPeriod(period)} detail={detailByPeriod[period]}>
       {isCurrent && <ShortageBanner ranges={ranges} />}
-      {!isCurrent && ranges.length === 0 && (
-        <Banner
-          tone="warning"
-          icon="calendar-outline"
-          title={t('einvoice.periods.noNumbers')}
-          message={t('einvoice.periods.addBefore', { day: formatMonthDay(getPeriodStart(period)) })}
-        />
-      )}
+      {!isCurrent && ranges.length === 0 && <NextPeriodBanner period={period} />}
       {ranges.map((range) => (
         <RangeCard key={range.id} range={range} currentPeriod={currentPeriod} />
       ))}
     </Section>
+  );
+}
+
+function NextPeriodBanner({ period }) {
+  const { t } = useTranslation();
+  const { formatMonthDay } = useFormat();
+  const isUrgent = useClockValue((now) => needsNextPeriodNumbers([], now));
+
+  return (
+    <Banner
+      tone={isUrgent ? 'warning' : 'info'}
+      icon="calendar-outline"
+      title={t('einvoice.periods.noNumbers')}
+      message={t('einvoice.periods.addBefore', { day: formatMonthDay(getPeriodStart(period)) })}
+    />
   );
 }
 

@@ -53,7 +53,7 @@ export function RangeSplitSheet({
     [activeStore, ...branchStores].map((store) => ({ id: random.createId(), storeId: store.id })),
   );
   const schema = createRangeSplitSchema(range);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     resolver: zodResolver(schema),
     defaultValues: {
@@ -83,7 +83,13 @@ export function RangeSplitSheet({
   );
 
   return (
-    <BottomSheet visible title={t('einvoice.split.title')} footer={footer} onClose={onClose}>
+    <BottomSheet
+      visible
+      title={t('einvoice.split.title')}
+      isDirty={formState.isDirty}
+      footer={footer}
+      onClose={onClose}
+    >
       <Text variant="small" color="textSecondary">
         {t('einvoice.split.hint', { countText: formatNumber(countBooklets(range)) })}
       </Text>

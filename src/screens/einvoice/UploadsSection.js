@@ -9,6 +9,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatNumber } from '../../utils/formatNumber';
@@ -20,7 +21,9 @@ export function UploadsSection({ status }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const navigation = useNavigation();
-  const { query, pendingCount, failedCount } = status;
+  const { query, pendingCount, failedCount, settledCount } = status;
+  // Without the server's summary, a zero would claim that nothing is waiting.
+  const getKnownCount = (count) => (query.data || count > 0 ? count : undefined);
 
   return (
     <Section
@@ -31,8 +34,8 @@ export function UploadsSection({ status }) {
     >
       <Card>
         <Row gap="xs" align="flex-start">
-          <UploadCount state="pending" count={pendingCount} />
-          <UploadCount state="failed" count={failedCount} />
+          <UploadCount state="pending" count={getKnownCount(pendingCount)} />
+          <UploadCount state="failed" count={getKnownCount(failedCount)} />
           <UploadCount state="uploaded" count={query.data?.uploadedCount} />
         </Row>
         <ButtonRow>
@@ -46,6 +49,12 @@ export function UploadsSection({ status }) {
           )}
           <RetryUploadsButton compact variant="secondary" />
         </ButtonRow>
+        {settledCount > 0 && (
+          <TextButton
+            title={t('einvoice.uploads.settled', { countText: formatNumber(settledCount) })}
+            onPress={() => navigation.navigate('FailedUploads', { isSettled: true })}
+          />
+        )}
       </Card>
       <DelayNotice status={status} />
     </Section>

@@ -1,4 +1,10 @@
-import { countNumbers, getPeriod, isBookletAligned, sumBy } from '@palmtill/domain';
+import {
+  countNumbers,
+  getPeriod,
+  isBookletAligned,
+  listMissingSellerFields,
+  sumBy,
+} from '@palmtill/domain';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { addNumberRange } from '../numbers/rangeService.js';
@@ -55,9 +61,12 @@ async function addBranchRange(dependencies, db, sourceStore, range) {
 
   // One tax ID is one registered business, so a store without these fields takes the source's.
   const seller = {
-    registeredName: store.registeredName ?? sourceStore.registeredName,
+    registeredName: store.registeredName ?? sourceStore.registeredName ?? sourceStore.name,
     address: store.address ?? sourceStore.address,
   };
+  if (listMissingSellerFields({ ...store, ...seller }).length > 0) {
+    throw new ApiError('RANGE_BRANCH_INCOMPLETE', { storeName: store.name });
+  }
   return addNumberRange(dependencies, db, store.id, { ...range, seller });
 }
 

@@ -43,7 +43,9 @@ export function lockReports(db, rangeId) {
   return queryRows(
     db,
     `SELECT reports.id, reports.segment_start, reports.unused_count,
-            uploads.file_name IS NOT NULL AS has_open_attempt
+            uploads.file_name IS NOT NULL AS has_open_attempt,
+            uploads.state = 'uploaded' OR uploads.has_unknown_outcome OR reports.is_correction
+              AS may_be_on_platform
      FROM unused_number_reports reports
      JOIN uploads ON uploads.document_id = reports.id AND uploads.message_type = 'E0402'
      WHERE reports.range_id = $1
@@ -64,14 +66,16 @@ export function deleteReport(db, reportId) {
 }
 
 /** Returns the new report's id. */
-export async function insertReport(db, rangeId, { segmentStart, intervals, unusedCount }) {
-  const report = await queryRow(
+export async function insertReport(db, rangeId, report) {
+  const { segmentStart, intervals, unusedCount, isCorrection } = report;
+  const { id } = await queryRow(
     db,
-    `INSERT INTO unused_number_reports (range_id, segment_start, intervals, unused_count)
-     VALUES ($1, $2, $3, $4) RETURNING id`,
-    [rangeId, segmentStart, JSON.stringify(intervals), unusedCount],
+    `INSERT INTO unused_number_reports
+       (range_id, segment_start, intervals, unused_count, is_correction)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
+    [rangeId, segmentStart, JSON.stringify(intervals), unusedCount, isCorrection],
   );
-  return report.id;
+  return id;
 }
 
 export function findReports(db, reportIds) {
@@ -84,11 +88,14 @@ export function findReports(db, reportIds) {
   );
 }
 
+/** `isSettled` means that every report of the period that is not uploaded is settled. */
 export function summarizeReportsByPeriod(db, storeId) {
   return queryRows(
     db,
     `SELECT ranges.period, sum(reports.unused_count) AS unused_count,
-            min(uploads.state) AS upload_state
+            min(uploads.state) AS upload_state,
+            every(uploads.settled_at IS NOT NULL) FILTER (WHERE uploads.state <> 'uploaded')
+              IS TRUE AS is_settled
      FROM number_ranges ranges
      JOIN unused_number_reports reports ON reports.range_id = ranges.id
      JOIN uploads ON uploads.document_id = reports.id AND uploads.message_type = 'E0402'

@@ -25,9 +25,11 @@ async function reportRange(db, range, now) {
     const report = reports.find(({ segmentStart }) => segmentStart === segment.segmentStart);
     if (report?.unusedCount === segment.unusedCount) continue;
     if (report) await deleteReport(db, report.id);
-    if (segment.unusedCount === 0) continue;
+    const isCorrection = Boolean(report?.mayBeOnPlatform);
+    // An empty correction cannot be sent. It is queued so that its failure informs the owner.
+    if (segment.unusedCount === 0 && !isCorrection) continue;
 
-    const documentId = await insertReport(db, range.id, segment);
+    const documentId = await insertReport(db, range.id, { ...segment, isCorrection });
     await enqueueUploads(db, range.storeId, [
       { messageType: 'E0402', documentId, invoiceId: null, documentAt: now },
     ]);

@@ -5,6 +5,7 @@ import {
   getFailedUploads,
   getUploadSummary,
   retryUploads,
+  updateSettlement,
 } from './service.js';
 
 export function createUploadsRouter(dependencies) {
@@ -24,6 +25,11 @@ export function createUploadsRouter(dependencies) {
 
   router.post('/uploads/corrections', requireRole('owner'), async (request, response) => {
     await correctRejectedInvoice(dependencies, request.actor, request.body);
+    response.status(204).end();
+  });
+
+  router.put('/uploads/settlement', requireRole('owner'), async (request, response) => {
+    await updateSettlement(dependencies, request.actor, request.body);
     response.status(204).end();
   });
 

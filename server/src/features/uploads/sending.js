@@ -12,8 +12,20 @@ const SEND_BATCH_SIZE = 50;
 // Bounds one cycle, so that results are read and a shutdown is noticed during a long backlog.
 const MAX_BATCH_COUNT = 40;
 
+/** Returns the error code of a message that must not be sent, or null. */
+function getBlockingErrorCode(upload, { report }) {
+  // After a duplicate, the platform's document with this number is another system's.
+  if (upload.isOriginalSettled) return 'ORIGINAL_SETTLED';
+  // E0402 needs at least one item, so it cannot withdraw a whole report.
+  if (report?.intervals.length === 0) return 'REPORTED_NUMBERS_ISSUED';
+  return null;
+}
+
 /** Returns `upload` with an open attempt, or with a failure that does not affect its batch. */
 async function stageUpload({ turnkeyGateway, clock, logger }, upload, content) {
+  const errorCode = getBlockingErrorCode(upload, content);
+  if (errorCode) return closeAttempt(upload, { errorCode }, clock.now());
+
   const { id, messageType } = upload;
   const fileName = createAttemptFileName(messageType, id);
   try {

@@ -1,19 +1,19 @@
 import { buyerSchema, getPeriod, getPeriodStart } from '@palmtill/domain';
+import { loadPage } from '../../db/pagination.js';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
-import { getErrorCause, isCorrectable } from './errorCauses.js';
+import { getErrorCause, isCorrectable, isSettleable } from './errorCauses.js';
 import {
   listFailedUploads,
+  lockFailedUploads,
   lockInvoiceUpload,
-  resetUpload,
   saveBuyerCorrection,
+  saveSettlement,
   scheduleRetries,
-  summarizeUploads,
-} from './queries.js';
+} from './failureQueries.js';
+import { summarizeUploads } from './queries.js';
 import { assertSellerApproved, isSellerApproved } from './sellerApproval.js';
-
-const FAILED_UPLOAD_PAGE_SIZE = 50;
 
 /** Counts all unsent messages of the store, and the uploaded ones of the current period. */
 export async function getUploadSummary(dependencies, actor) {
@@ -30,17 +30,34 @@ export async function retryUploads(dependencies, actor) {
 }
 
 /** Returns a page of failed uploads, the oldest and therefore most urgent first. */
-export async function getFailedUploads({ pool }, actor, { cursor = 0 }) {
-  const uploads = await listFailedUploads(pool, actor.storeId, {
-    afterId: cursor,
-    limit: FAILED_UPLOAD_PAGE_SIZE + 1,
-  });
-  const items = uploads.slice(0, FAILED_UPLOAD_PAGE_SIZE).map((upload) => ({
+export async function getFailedUploads({ pool }, actor, { cursor = 0, isSettled = false }) {
+  const page = await loadPage((limit) =>
+    listFailedUploads(pool, actor.storeId, { isSettled, afterId: cursor, limit }),
+  );
+  const items = page.items.map((upload) => ({
     ...upload,
     cause: getErrorCause(upload.errorCode),
     isCorrectable: isCorrectable(upload),
+    isSettleable: isSettleable(upload),
   }));
-  return { items, nextCursor: uploads.length > items.length ? items.at(-1).id : null };
+  return { ...page, items };
+}
+
+/**
+ * Marks failed uploads as resolved with the tax office, or reopens them. A settled upload stays
+ * failed, but raises no alert and is skipped by Retry.
+ */
+export function updateSettlement({ pool, clock }, actor, { uploadIds, isSettled }) {
+  return withTransaction(pool, async (db) => {
+    const uploads = await lockFailedUploads(db, actor.storeId, uploadIds);
+    if (uploads.filter(isSettleable).length < new Set(uploadIds).size) {
+      throw new ApiError('UPLOAD_NOT_SETTLEABLE');
+    }
+    await saveSettlement(db, uploadIds, {
+      settledAt: isSettled ? clock.now() : null,
+      settledBy: isSettled ? actor.userId : null,
+    });
+  });
 }
 
 /** Replaces a rejected invoice's carrier and donation code, and sends the invoice again. */
@@ -50,13 +67,12 @@ export function correctRejectedInvoice({ pool }, actor, { invoiceId, carrier, do
     if (!upload) throw new ApiError('NOT_FOUND');
     const buyer = parseInput(buyerSchema, { buyerTaxId: upload.buyerTaxId, carrier, donationCode });
 
-    if (!isCorrectable(upload)) {
+    if (upload.state !== 'failed' || !isCorrectable(upload)) {
       const isRepeat =
         buyer.carrier === upload.carrier && buyer.donationCode === upload.donationCode;
       if (isRepeat) return;
       throw new ApiError('UPLOAD_NOT_CORRECTABLE');
     }
     await saveBuyerCorrection(db, invoiceId, buyer);
-    await resetUpload(db, 'F0401', invoiceId);
   });
 }

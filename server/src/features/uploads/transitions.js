@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from '@palmtill/domain';
-import { getErrorCause, isTransientCause } from './errorCauses.js';
+import { getErrorCause, isTransientCause, isUnknownOutcomeCause } from './errorCauses.js';
 
 /** Returns `upload` with an open attempt for `fileName`. */
 export function openAttempt(upload, fileName) {
@@ -22,7 +22,7 @@ export function closeAttempt(upload, result, now) {
   const failedUpload = {
     ...closedUpload,
     failureCount,
-    hasUnknownOutcome: upload.hasUnknownOutcome || cause === 'network',
+    hasUnknownOutcome: upload.hasUnknownOutcome || isUnknownOutcomeCause(cause),
     errorCode,
     errorMessage: result.errorMessage ?? null,
   };

@@ -1,12 +1,13 @@
 import { startRepeatingTask } from '../../repeatingTask.js';
 import { reportUnusedNumbers } from '../unusedNumbers/service.js';
-import { collectResults } from './results.js';
+import { collectResults, failLostAttempts } from './results.js';
 import { recoverStagedFiles, sendDueUploads } from './sending.js';
 
 const DEFAULT_INTERVAL_MS = 5_000;
-const UNUSED_NUMBER_INTERVAL_MS = 60_000;
+const MAINTENANCE_INTERVAL_MS = 60_000;
 
 const UPLOAD_STEPS = [recoverStagedFiles, collectResults, sendDueUploads];
+const MAINTENANCE_STEPS = [failLostAttempts, reportUnusedNumbers];
 
 /** Runs each upload step once, in order. */
 export async function runUploadCycle(dependencies) {
@@ -28,7 +29,9 @@ function startStep(dependencies, runStep, intervalMs) {
 export function startUploadWorker(dependencies, { intervalMs = DEFAULT_INTERVAL_MS } = {}) {
   const tasks = [
     ...UPLOAD_STEPS.map((runStep) => startStep(dependencies, runStep, intervalMs)),
-    startStep(dependencies, reportUnusedNumbers, UNUSED_NUMBER_INTERVAL_MS),
+    ...MAINTENANCE_STEPS.map((runStep) =>
+      startStep(dependencies, runStep, MAINTENANCE_INTERVAL_MS),
+    ),
   ];
   return {
     async stop() {

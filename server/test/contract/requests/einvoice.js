@@ -26,6 +26,7 @@ export function buildEInvoiceRequests({ ids, newIds }) {
       correctRejectedInvoice: {
         body: { invoiceId: ids.rejectedInvoice, carrier: null, donationCode: '25885' },
       },
+      updateUploadSettlement: { body: { uploadIds: [ids.failedUpload], isSettled: true } },
       listUnusedNumberReports: {},
     },
   };

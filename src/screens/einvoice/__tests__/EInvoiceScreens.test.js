@@ -9,7 +9,7 @@ import {
 import { MINUTE_MS, createShopApi, startPhone } from '../../../../dev/testing/testPhone';
 
 function respondWithSummary(fakeApi, overrides) {
-  const counts = { pendingCount: 0, failedCount: 0, uploadedCount: 0 };
+  const counts = { pendingCount: 0, failedCount: 0, settledCount: 0, uploadedCount: 0 };
   fakeApi.respond('GET /uploads/summary', {
     ...counts,
     oldestUnsentAt: null,
