@@ -11,7 +11,8 @@ export function calculateAverageCost({ previousStock, previousCost, qty, unitCos
 
 /**
  * Recalculates a product's cost as if `removedReceipt` had never happened. A cost that the owner
- * entered after it is kept. Returns the new `cost`, and `laterReceipts` with their new inputs.
+ * entered after it is kept, and so is a `previousStock` that a count has corrected (`isRecounted`).
+ * Returns the new `cost`, and `laterReceipts` with their new inputs.
  */
 export function recalculateCostWithoutReceipt(removedReceipt, laterReceipts, currentCost) {
   let recordedCost = calculateAverageCost(removedReceipt);
@@ -22,7 +23,7 @@ export function recalculateCostWithoutReceipt(removedReceipt, laterReceipts, cur
   for (const receipt of laterReceipts) {
     const recalculatedReceipt = {
       ...receipt,
-      previousStock: receipt.previousStock - removedReceipt.qty,
+      previousStock: receipt.previousStock - (receipt.isRecounted ? 0 : removedReceipt.qty),
       previousCost: correctCost(receipt.previousCost),
     };
     recalculatedReceipts.push(recalculatedReceipt);

@@ -51,6 +51,7 @@ export const purchaseLineSchema = z.object({
 });
 
 export const purchaseSchema = z.object({
+  replacedPurchaseId: createOptionalSchema(z.guid()),
   supplierId: createOptionalSchema(z.guid()),
   note: noteSchema,
   lines: createLinesSchema(purchaseLineSchema, MAX_STOCK_DOCUMENT_LINE_COUNT),

@@ -25,6 +25,10 @@ CREATE TABLE purchases (
   note text,
   posted_at timestamptz NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
+  -- The wrong purchase that this one corrects.
+  replaced_purchase_id uuid UNIQUE REFERENCES purchases,
+  -- The date of the stock moves: posted_at, or the received_at of the replaced purchase.
+  received_at timestamptz NOT NULL,
   reversed_at timestamptz,
   UNIQUE (store_id, number)
 );
@@ -107,6 +111,8 @@ CREATE TABLE stock_receipts (
   unit_cost integer NOT NULL,
   previous_stock bigint NOT NULL,
   previous_cost integer,
+  -- The last count that previous_stock is based on.
+  counted_at timestamptz,
   UNIQUE (purchase_id, product_id)
 );
 

@@ -48,6 +48,7 @@ paths:
     post:
       operationId: reversePurchase
       summary: Undo a purchase's effect on stock and costs (owner)
+      description: A product that has been counted since the purchase keeps its stock.
       parameters:
         - $ref: './common.yaml#/components/parameters/StoreId'
         - $ref: './common.yaml#/components/parameters/Id'
@@ -87,6 +88,12 @@ components:
       required: [id, lines]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
+        replacedPurchaseId:
+          type: string
+          format: uuid
+          nullable: true
+          maxLength: 36
+          description: A wrong purchase. It is reversed, and this one's stock moves take its date.
         supplierId: { type: string, format: uuid, nullable: true, maxLength: 36 }
         note: { type: string, nullable: true, maxLength: 200 }
         lines:
@@ -96,17 +103,32 @@ components:
           items: { $ref: '#/components/schemas/PurchaseLineInput' }
     PurchaseSummary:
       type: object
-      required: [id, number, postedAt, userName, lineCount, supplierName, note, total, reversedAt]
+      required:
+        [
+          id,
+          number,
+          postedAt,
+          userName,
+          lineCount,
+          supplierId,
+          supplierName,
+          note,
+          total,
+          reversedAt,
+          isReplaced,
+        ]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
         number: { type: integer }
         postedAt: { $ref: './common.yaml#/components/schemas/Timestamp' }
         userName: { type: string }
         lineCount: { type: integer }
+        supplierId: { type: string, nullable: true }
         supplierName: { type: string, nullable: true }
         note: { type: string, nullable: true }
         total: { type: integer }
         reversedAt: { type: string, format: date-time, nullable: true }
+        isReplaced: { type: boolean }
     PurchaseLine:
       type: object
       required: [productId, name, qty, unitCost]

@@ -70,6 +70,11 @@ paths:
       parameters:
         - $ref: './common.yaml#/components/parameters/StoreId'
         - $ref: './common.yaml#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StockTransferCancellationInput' }
       responses:
         '200':
           description: The cancelled transfer. Repeating the request changes nothing.
@@ -116,6 +121,14 @@ components:
           minItems: 1
           maxItems: 500
           items: { $ref: '#/components/schemas/StockTransferReceiptLineInput' }
+    StockTransferCancellationInput:
+      type: object
+      additionalProperties: false
+      required: [isReturned]
+      properties:
+        isReturned:
+          type: boolean
+          description: True if the goods left and came back, so that a count made meanwhile lacks them.
     StockTransferSummary:
       type: object
       required:
@@ -135,7 +148,7 @@ components:
         ]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
-        number: { type: integer }
+        number: { type: integer, description: Sequential in the sending store. }
         postedAt: { $ref: './common.yaml#/components/schemas/Timestamp' }
         userName: { type: string }
         lineCount: { type: integer }

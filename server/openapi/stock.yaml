@@ -76,6 +76,7 @@ components:
           invoiceId,
           documentId,
           documentNumber,
+          otherStoreName,
         ]
       properties:
         id: { type: integer }
@@ -100,6 +101,10 @@ components:
           type: string
           nullable: true
           description: The number of the invoice or document.
+        otherStoreName:
+          type: string
+          nullable: true
+          description: The store that a transfer went to or came from. Null for its cancellation.
     StockMovePage:
       type: object
       required: [items, nextCursor]

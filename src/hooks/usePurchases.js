@@ -1,3 +1,4 @@
+import { isAlreadyPostedError } from './useSavedDraft';
 import { useStockDraft } from './useStockDraft';
 import { useStoreMutation } from './useStoreMutation';
 import { useStorePagedQuery } from './useStorePagedQuery';
@@ -17,19 +18,24 @@ export function usePurchase(purchaseId) {
   });
 }
 
-/** Posts the purchase draft, then discards it. */
+/** Posts the purchase draft. If an earlier version was posted, the draft becomes its correction. */
 export function usePostPurchase() {
-  const { id, supplierId, note, lines, discardDraft } = useStockDraft('purchase');
+  const draft = useStockDraft('purchase');
+  const { id, replacedPurchaseId, supplierId, note, lines } = draft;
   return useStoreMutation({
     mutationFn: (api) =>
       api.purchases.postPurchase({
         id,
+        replacedPurchaseId,
         supplierId,
         note,
         lines: lines.map(({ productId, qty, unitCost }) => ({ productId, qty, unitCost })),
       }),
     refreshCatalog: true,
-    onSuccess: discardDraft,
+    onSuccess: draft.discardDraft,
+    onError: (error) => {
+      if (isAlreadyPostedError(error)) draft.renewId({ replacedPurchaseId: id });
+    },
   });
 }
 
@@ -40,12 +46,12 @@ export function useReversePurchase(purchaseId) {
   });
 }
 
-/** Adds the products that need restocking to the purchase draft. Its existing lines stay. */
-export function useAddSuggestedLines() {
-  const { addLines } = useStockDraft('purchase');
+/** Fills the purchase draft with the products that need restocking. */
+export function useStartRestock() {
+  const { renewId } = useStockDraft('purchase');
   return useStoreMutation({
     mutationFn: (api) => api.purchases.listSuggestions(),
     invalidates: [],
-    onSuccess: (suggestions) => addLines(suggestions),
+    onSuccess: (lines) => renewId({ lines, replacedPurchaseId: null }),
   });
 }

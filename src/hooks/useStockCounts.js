@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useProducts } from './useCatalog';
+import { isAlreadyPostedError } from './useSavedDraft';
 import { useStockDraft } from './useStockDraft';
 import { useStoreMutation } from './useStoreMutation';
 import { useStorePagedQuery } from './useStorePagedQuery';
@@ -21,11 +22,11 @@ export function useStockCount(stockCountId) {
 }
 
 /** Returns the tracked products of the count's category that have no line in `draft` yet. */
-export function useUncountedProducts({ categoryId, quantities }) {
+export function useUncountedProducts({ categoryId, linesByProductId }) {
   const products = useProducts({ categoryId });
   return useMemo(
-    () => products.filter((product) => product.trackStock && !(product.id in quantities)),
-    [products, quantities],
+    () => products.filter((product) => product.trackStock && !linesByProductId.has(product.id)),
+    [products, linesByProductId],
   );
 }
 
@@ -50,6 +51,9 @@ export function usePostStockCount() {
     invalidates: [['stockCounts'], ['stockMoves']],
     refreshCatalog: true,
     onSuccess: draft.discardDraft,
+    onError: (error) => {
+      if (isAlreadyPostedError(error)) draft.renewId();
+    },
   });
 }
 

@@ -1,5 +1,6 @@
 import { upsertLines } from '../state/stockDraftLines';
-import { useSavedDraft, useStockDraft } from './useStockDraft';
+import { isAlreadyPostedError, useSavedDraft } from './useSavedDraft';
+import { useStockDraft } from './useStockDraft';
 import { useStoreMutation } from './useStoreMutation';
 import { useStorePagedQuery } from './useStorePagedQuery';
 import { useStoreQuery } from './useStoreQuery';
@@ -20,7 +21,7 @@ export function useStockTransfer(transferId) {
 
 /** Sends the transfer draft, then discards it. */
 export function useSendTransfer(destinationStoreId) {
-  const { id, note, lines, discardDraft } = useStockDraft('transfer');
+  const { id, note, lines, discardDraft, renewId } = useStockDraft('transfer');
   return useStoreMutation({
     mutationFn: (api) =>
       api.stockTransfers.sendTransfer({
@@ -31,6 +32,9 @@ export function useSendTransfer(destinationStoreId) {
       }),
     refreshCatalog: true,
     onSuccess: discardDraft,
+    onError: (error) => {
+      if (isAlreadyPostedError(error)) renewId();
+    },
   });
 }
 
@@ -57,7 +61,7 @@ export function useTransferReceipt(transferId, sentLines) {
 
 export function useCancelTransfer(transferId) {
   return useStoreMutation({
-    mutationFn: (api) => api.stockTransfers.cancelTransfer(transferId),
+    mutationFn: (api, input) => api.stockTransfers.cancelTransfer(transferId, input),
     refreshCatalog: true,
   });
 }

@@ -1,3 +1,6 @@
+import { MAX_STOCK_QTY } from '@palmtill/domain';
+import { ApiError } from '../services/api/ApiError';
+
 /** Merges each of `changes` into the line with its `productId`, or appends it as a new line. */
 export function upsertLines(lines, changes) {
   const linesByProductId = new Map(lines.map((line) => [line.productId, line]));
@@ -10,10 +13,16 @@ export function upsertLines(lines, changes) {
   return [...linesByProductId.values()];
 }
 
-/** Appends those of `newLines` whose product has no line yet. */
-export function appendMissingLines(lines, newLines) {
-  const productIds = new Set(lines.map((line) => line.productId));
-  return [...lines, ...newLines.filter((line) => !productIds.has(line.productId))];
+/**
+ * Merges typed `changes` into `lines`. An unchanged `qty` keeps its `enteredAt`, so that opening and
+ * saving a counted line does not hide the sales made since it was counted.
+ */
+export function enterLines(lines, changes, enteredAt) {
+  const quantities = new Map(lines.map((line) => [line.productId, line.qty]));
+  const datedChanges = changes.map((change) =>
+    change.qty === quantities.get(change.productId) ? change : { ...change, enteredAt },
+  );
+  return upsertLines(lines, datedChanges);
 }
 
 /**
@@ -22,11 +31,28 @@ export function appendMissingLines(lines, newLines) {
  */
 export function addUnit(lines, product, enteredAt) {
   const productId = product.id;
+  if (!product.trackStock) {
+    const message = `Product ${productId} has trackStock false.`;
+    throw new ApiError({ kind: 'refused', code: 'STOCK_NOT_TRACKED', message });
+  }
   const line = lines.find((candidate) => candidate.productId === productId);
-  const change = line ? { qty: line.qty + 1 } : { qty: 1, unitCost: product.cost, enteredAt };
+  const change = line
+    ? { qty: Math.min(line.qty + 1, MAX_STOCK_QTY) }
+    : { qty: 1, unitCost: product.cost, enteredAt };
   return upsertLines(lines, [{ productId, ...change }]);
 }
 
 export function removeLine(lines, productId) {
   return lines.filter((line) => line.productId !== productId);
+}
+
+/** Throws an `ApiError` if `lines` has more than `maxLineCount` elements. */
+export function assertLineCount(lines, maxLineCount) {
+  if (lines.length <= maxLineCount) return;
+  throw new ApiError({
+    kind: 'refused',
+    code: 'STOCK_DRAFT_FULL',
+    message: `lines has length ${lines.length}, above maxLineCount ${maxLineCount}.`,
+    details: { maxLineCount },
+  });
 }

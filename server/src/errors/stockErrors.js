@@ -9,6 +9,10 @@ export const stockErrors = {
     status: 409,
     message: 'A document with this id was posted with other content.',
   },
+  PURCHASE_ALREADY_REPLACED: {
+    status: 409,
+    message: 'Another purchase has the same replacedPurchaseId.',
+  },
   SUPPLIER_NAME_TAKEN: { status: 409, message: 'The store has a supplier with this name.' },
   SUPPLIER_UNAVAILABLE: {
     status: 404,

@@ -55,6 +55,15 @@ export function buildPurchase(product, { qty = 10, unitCost = 40, ...overrides }
   return { id: randomUUID(), lines: [{ productId: product.id, qty, unitCost }], ...overrides };
 }
 
+export async function postPurchase(owner, product, overrides) {
+  const response = await owner.client.post('/purchases').send(buildPurchase(product, overrides));
+  return response.body;
+}
+
+export function reversePurchase(owner, purchase) {
+  return owner.client.post(`/purchases/${purchase.id}/reverse`);
+}
+
 /** Builds a count of `product` taken now, and advances the clock past it. */
 export function takeCount(server, product, qty) {
   server.clock.advance(MINUTE_MS);
@@ -78,4 +87,8 @@ export function buildTransfer(product, destination, qty = 4) {
 export function receiveTransfer(owner, transfer, receivedQty) {
   const lines = transfer.lines.map(({ productId }) => ({ productId, receivedQty }));
   return owner.client.post(`/stock-transfers/${transfer.id}/receive`).send({ lines });
+}
+
+export function cancelTransfer(owner, transfer, body = { isReturned: false }) {
+  return owner.client.post(`/stock-transfers/${transfer.id}/cancel`).send(body);
 }

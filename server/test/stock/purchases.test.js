@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { createOwner } from '../factories/accounts.js';
+import { addStore } from '../factories/accounts.js';
 import { createTestProduct } from '../factories/catalog.js';
 import {
   applyTestMoves,
   buildPurchase,
   createOwnerWithTea,
+  postPurchase,
   readStock,
   readStockAndCost,
   sellProduct,
@@ -12,15 +13,6 @@ import {
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
-
-async function postPurchase(owner, product, overrides) {
-  const response = await owner.client.post('/purchases').send(buildPurchase(product, overrides));
-  return response.body;
-}
-
-function reversePurchase(owner, purchase) {
-  return owner.client.post(`/purchases/${purchase.id}/reverse`);
-}
 
 describe('posting', () => {
   test('10 at 40 onto 10 at 20 gives stock 20 at cost 30', async () => {
@@ -54,6 +46,17 @@ describe('posting', () => {
     expect(await readStock(server, tea)).toBe(20);
   });
 
+  test('each store of a chain numbers its purchases from 1', async () => {
+    const { owner, tea } = await createOwnerWithTea(server);
+    const branch = await addStore(server, owner);
+    const branchTea = await createTestProduct(server.dependencies, branch.actor);
+    await postPurchase(owner, tea);
+
+    const purchase = await postPurchase(branch, branchTea);
+
+    expect(purchase.number).toBe(1);
+  });
+
   test('a repeated id with other lines is refused', async () => {
     const { owner, tea } = await createOwnerWithTea(server);
     const { id } = await postPurchase(owner, tea);
@@ -81,49 +84,6 @@ describe('posting', () => {
 
     expect(error.code).toBe('STOCK_PRODUCT_UNAVAILABLE');
     expect(await readStock(server, tea)).toBe(10);
-  });
-});
-
-describe('reversal', () => {
-  test('reversing twice restores stock and cost once', async () => {
-    const { owner, tea } = await createOwnerWithTea(server);
-    const purchase = await postPurchase(owner, tea);
-
-    await Promise.all([reversePurchase(owner, purchase), reversePurchase(owner, purchase)]);
-
-    expect(await readStockAndCost(server, tea)).toEqual({ stock: 10, cost: 20 });
-  });
-
-  test('a mistyped cost leaves no trace after later sales and purchases', async () => {
-    const { owner, tea } = await createOwnerWithTea(server);
-    const wrongPurchase = await postPurchase(owner, tea, { qty: 10, unitCost: 4000 });
-    await applyTestMoves(server, owner, [{ productId: tea.id, delta: -5 }]);
-    await postPurchase(owner, tea, { qty: 5, unitCost: 30 });
-
-    await reversePurchase(owner, wrongPurchase);
-
-    expect(await readStockAndCost(server, tea)).toEqual({ stock: 10, cost: 25 });
-  });
-
-  test('reversing two purchases in posting order restores the first cost', async () => {
-    const { owner, tea } = await createOwnerWithTea(server);
-    const firstPurchase = await postPurchase(owner, tea, { unitCost: 40 });
-    const secondPurchase = await postPurchase(owner, tea, { unitCost: 90 });
-
-    await reversePurchase(owner, firstPurchase);
-    await reversePurchase(owner, secondPurchase);
-
-    expect(await readStockAndCost(server, tea)).toEqual({ stock: 10, cost: 20 });
-  });
-
-  test("another store's purchase is not found", async () => {
-    const { owner, tea } = await createOwnerWithTea(server);
-    const purchase = await postPurchase(owner, tea);
-
-    const response = await reversePurchase(await createOwner(server), purchase);
-
-    expect(response.status).toBe(404);
-    expect(await readStock(server, tea)).toBe(20);
   });
 });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import {
   applyTestMoves,
@@ -100,6 +101,16 @@ test('a count sent again later is posted once', async () => {
 
   const response = await owner.client.get('/stock-counts');
   expect(response.body.items).toMatchObject([{ number: 1, lineCount: 1, differenceCost: -60 }]);
+});
+
+test('the lines of a posted count, sent under a new id, change no stock', async () => {
+  const { owner, tea } = await createOwnerWithTea(server);
+  const count = takeCount(server, tea, 7);
+  await postCount(server, owner, count);
+
+  await postCount(server, owner, { ...count, id: randomUUID() }).expect(201);
+
+  expect(await readStock(server, tea)).toBe(7);
 });
 
 test('a preview gives the differences and changes no stock', async () => {

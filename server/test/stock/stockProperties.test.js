@@ -17,11 +17,13 @@ import {
   buildAdjustment,
   buildPurchase,
   buildTransfer,
+  cancelTransfer,
   createOwnerWithTea,
   MINUTE_MS,
   postCount,
   readStock,
   receiveTransfer,
+  reversePurchase,
   takeCount,
 } from '../factories/stock.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -48,11 +50,16 @@ const OPERATIONS = {
     await postAdjustment().expect(201);
     return [postAdjustment];
   },
-  async purchaseProduct({ seller, product, qty }) {
+  async purchaseProduct({ seller, products, product, qty }) {
     const purchase = buildPurchase(product, { qty });
-    const postPurchase = () => seller.client.post('/purchases').send(purchase);
-    await postPurchase().expect(201);
-    return [postPurchase, () => seller.client.post(`/purchases/${purchase.id}/reverse`)];
+    const correction = buildPurchase(products[0], { replacedPurchaseId: purchase.id });
+    const sendPurchase = (body) => seller.client.post('/purchases').send(body);
+    await sendPurchase(purchase).expect(201);
+    return [
+      () => sendPurchase(purchase),
+      () => reversePurchase(seller, purchase),
+      () => sendPurchase(correction),
+    ];
   },
   async countProduct({ seller, product, qty }) {
     const count = takeCount(server, product, qty);
@@ -64,7 +71,7 @@ const OPERATIONS = {
     await seller.client.post('/stock-transfers').send(transfer).expect(201);
     return [
       () => receiveTransfer(branch, transfer, qty - 1),
-      () => seller.client.post(`/stock-transfers/${transfer.id}/cancel`),
+      () => cancelTransfer(seller, transfer),
     ];
   },
   async importStock({ seller, product, qty }) {

@@ -1,5 +1,8 @@
 export default {
   title: 'Stock',
+  emptyTitle: 'No stock to manage yet',
+  emptyMessage: 'Add your products, then record purchases and stock counts here.',
+  addProduct: 'Add product',
   valueAtCost: 'Stock value at cost',
   retailValue: '{{amount}} at retail',
   uncostedProducts_one: 'Leaves out {{count, number}} product with no cost',
@@ -13,7 +16,7 @@ export default {
   emptyFilters: {
     restock: 'Nothing is running low',
     out: 'Nothing is out of stock',
-    all: 'Add products to see their stock',
+    all: 'No product has stock tracking on',
   },
   restock_one: 'Restock {{count, number}} product',
   restock_other: 'Restock {{count, number}} products',
@@ -56,6 +59,7 @@ export default {
     count: 'Stock count #{{number}}',
     transferOut: 'Transfer #{{number}} out',
     transferIn: 'Transfer #{{number}} in',
+    transferCancellation: 'Transfer #{{number}} cancelled',
     opening: 'Opening stock',
     import: 'Product import',
   },
@@ -73,7 +77,6 @@ export default {
     purchase: 'Tap a product to type its quantity and cost.',
     transfer: 'Tap a product to type its quantity.',
   },
-  lineLimitReached: 'This list is full at {{max}} products. Finish it and start another.',
   draftNotSaved: "This phone couldn't save your progress. Finish before closing the app.",
   discardDraft: 'Discard draft',
   discardTitles: {

@@ -19,6 +19,7 @@ export default {
     counted: 'Nothing counted yet',
   },
   countedQty: 'Counted quantity',
+  recountHint: 'Counted {{time}}. To change it, enter what is there now.',
   review: 'Review',
   reviewTitle: 'Review differences',
   differenceAtCost: 'Difference at cost',

@@ -42,6 +42,8 @@ export default {
   cancel: 'Cancel transfer',
   keep: 'Keep',
   cancelTitle: 'Cancel transfer #{{number}}?',
-  cancelMessage: 'The goods go back into the stock of {{store}}.',
+  cancelMessage: 'The goods go back into the stock of {{store}}. Did they leave the store?',
+  neverLeft: 'Never left',
+  returned: 'Came back',
   cancelled: 'Transfer cancelled',
 };

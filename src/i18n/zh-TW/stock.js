@@ -1,5 +1,8 @@
 export default {
   title: '庫存',
+  emptyTitle: '還沒有庫存可管理',
+  emptyMessage: '先新增商品，就能在這裡進貨與盤點。',
+  addProduct: '新增商品',
   valueAtCost: '庫存成本',
   retailValue: '售價總值 {{amount}}',
   uncostedProducts_other: '不含 {{count, number}} 項未設定成本的商品',
@@ -12,7 +15,7 @@ export default {
   emptyFilters: {
     restock: '目前沒有需要補貨的商品',
     out: '目前沒有缺貨的商品',
-    all: '新增商品後，就能在這裡查看庫存',
+    all: '目前沒有追蹤庫存的商品',
   },
   restock_other: '為 {{count, number}} 項商品補貨',
   itemCount_other: '{{count, number}} 件',
@@ -52,6 +55,7 @@ export default {
     count: '盤點 #{{number}}',
     transferOut: '調撥單 #{{number}} 調出',
     transferIn: '調撥單 #{{number}} 調入',
+    transferCancellation: '取消調撥單 #{{number}}',
     opening: '期初庫存',
     import: '匯入商品',
   },
@@ -69,7 +73,6 @@ export default {
     purchase: '點一下商品，可輸入數量與單價。',
     transfer: '點一下商品，可輸入數量。',
   },
-  lineLimitReached: '一張單據最多 {{max}} 項商品，請先完成這張再開新的。',
   draftNotSaved: '本機無法儲存進度，請在關閉 App 前完成。',
   discardDraft: '捨棄草稿',
   discardTitles: {

@@ -18,6 +18,7 @@ export default {
     counted: '還沒有盤點任何商品',
   },
   countedQty: '實盤數量',
+  recountHint: '已於 {{time}} 盤點。如要修改，請輸入目前的實際數量。',
   review: '核對差異',
   reviewTitle: '核對差異',
   differenceAtCost: '盤點盈虧（依成本）',

@@ -4,7 +4,7 @@ export default {
   new: '新增調撥',
   resume: '繼續調撥',
   emptyTitle: '還沒有調撥紀錄',
-  emptyMessage: '將商品調到其他門市，送達後再點收。',
+  emptyMessage: '將商品調到其他商店，送達後再點收。',
   inTransitCount_other: '{{count, number}} 筆運送中',
   statuses: {
     inTransit: '運送中',
@@ -13,7 +13,7 @@ export default {
   },
   from: '來自 {{store}}',
   to: '調往 {{store}}',
-  chooseDestination: '選擇調入門市',
+  chooseDestination: '選擇調入商店',
   sendItems_other: '調出 · {{count, number}} 件',
   sendTitle_other: '要將 {{count, number}} 件商品調往「{{store}}」嗎？',
   sendMessage: '本店庫存會立即扣除，點收前列為運送中。',
@@ -33,6 +33,8 @@ export default {
   cancel: '取消調撥',
   keep: '保留',
   cancelTitle: '要取消調撥單 #{{number}} 嗎？',
-  cancelMessage: '商品會退回「{{store}}」的庫存。',
+  cancelMessage: '商品會退回「{{store}}」的庫存。這批商品是否已送出？',
+  neverLeft: '尚未送出',
+  returned: '送出後退回',
   cancelled: '調撥已取消',
 };

@@ -1,17 +1,20 @@
 import { sumStockLines } from '@palmtill/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { HeroAmount } from '../../components/HeroAmount';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
 import { usePurchase, useReversePurchase } from '../../hooks/usePurchases';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
-import { DocumentCard, DocumentLineRow, formatDocumentTitle } from '../stock/DocumentParts';
+import { DocumentCard } from '../stock/DocumentCard';
+import { DocumentLineRow } from '../stock/DocumentLineRow';
+import { formatDocumentTitle } from '../stock/formatDocumentTitle';
 import { PostingDialog } from '../stock/PostingDialog';
+import { PurchaseActions } from './PurchaseActions';
+import { PurchaseStatusBadge } from './PurchaseStatusBadge';
 
 export function PurchaseDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -20,20 +23,15 @@ export function PurchaseDetailScreen({ route }) {
   const reversePurchase = useReversePurchase(purchaseId);
   const [isReversing, setIsReversing] = useState(false);
   const number = purchaseQuery.data?.number;
-  const canReverse = purchaseQuery.data?.reversedAt === null;
+  const canCorrect = purchaseQuery.data?.isReplaced === false;
 
   return (
     <Screen
       title={formatDocumentTitle(t('purchases.document'), number)}
       scroll={false}
       footer={
-        canReverse && (
-          <Button
-            variant="destructiveTint"
-            icon="arrow-undo-outline"
-            title={t('purchases.reverse')}
-            onPress={() => setIsReversing(true)}
-          />
+        canCorrect && (
+          <PurchaseActions purchase={purchaseQuery.data} onReverse={() => setIsReversing(true)} />
         )
       }
     >
@@ -47,7 +45,7 @@ export function PurchaseDetailScreen({ route }) {
               icon="arrow-undo-outline"
               title={t('purchases.reverseTitle', { number })}
               message={t('purchases.reverseMessage', { count: sumStockLines(purchase.lines).qty })}
-              confirmLabel={t('purchases.confirmReverse')}
+              confirmLabel={t('purchases.reverse')}
               mutation={reversePurchase}
               successText={t('purchases.reversalPosted')}
               onClose={() => setIsReversing(false)}
@@ -61,11 +59,7 @@ export function PurchaseDetailScreen({ route }) {
 
 function PurchaseLines({ purchase, onRefresh }) {
   const { t } = useTranslation();
-  const badge = purchase.reversedAt ? (
-    <Badge tone="error" icon="arrow-undo" label={t('purchases.reversed')} />
-  ) : (
-    <Badge tone="success" icon="checkmark-circle" label={t('purchases.received')} />
-  );
+  const { formatDateTime } = useFormat();
 
   return (
     <List
@@ -73,12 +67,17 @@ function PurchaseLines({ purchase, onRefresh }) {
       keyExtractor={(line) => line.productId}
       onRefresh={onRefresh}
       header={
-        <DocumentCard document={purchase} badge={badge}>
+        <DocumentCard document={purchase} badge={<PurchaseStatusBadge purchase={purchase} />}>
           <HeroAmount
             label={purchase.supplierName}
             amount={purchase.total}
             caption={t('stock.itemCount', { count: sumStockLines(purchase.lines).qty })}
           />
+          {purchase.reversedAt !== null && (
+            <Text variant="small" color="textSecondary">
+              {t('purchases.reversedAt', { time: formatDateTime(purchase.reversedAt) })}
+            </Text>
+          )}
         </DocumentCard>
       }
       renderItem={({ item: line }) => (

@@ -7,8 +7,9 @@ import { ListCard } from '../../components/ListCard';
 import { usePostPurchase } from '../../hooks/usePurchases';
 import { useStockDraft } from '../../hooks/useStockDraft';
 import { formatMoney } from '../../utils/formatNumber';
-import { DraftLineSheet } from '../stock/DraftLine';
-import { AddProductButtons, DraftLineList } from '../stock/DraftLineList';
+import { AddProductButtons } from '../stock/AddProductButtons';
+import { DraftLineList } from '../stock/DraftLineList';
+import { DraftLineSheet } from '../stock/DraftLineSheet';
 import { DraftScreen } from '../stock/DraftScreen';
 import { NoteRow } from '../stock/NoteRow';
 import { PostingDialog } from '../stock/PostingDialog';
@@ -21,6 +22,7 @@ export function PurchaseFormScreen({ navigation }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [uncostedProduct, setUncostedProduct] = useState(null);
   const { qty, cost } = sumStockLines(draft.lines);
+  const textPrefix = draft.replacedPurchaseId ? 'purchases.correction' : 'purchases.form';
 
   function reviewPurchase() {
     const uncostedLine = draft.lines.find((line) => line.unitCost === null);
@@ -33,7 +35,7 @@ export function PurchaseFormScreen({ navigation }) {
       <AddProductButtons kind="purchase" />
       {qty > 0 && (
         <Button
-          title={t('purchases.receive')}
+          title={t(`${textPrefix}.post`)}
           detail={formatMoney(cost)}
           onPress={reviewPurchase}
         />
@@ -44,7 +46,7 @@ export function PurchaseFormScreen({ navigation }) {
   return (
     <DraftScreen
       draft={draft}
-      title={t('purchases.new')}
+      title={t(`${textPrefix}.title`)}
       subtitle={qty > 0 && t('stock.itemCount', { count: qty })}
       footer={footer}
     >
@@ -68,10 +70,10 @@ export function PurchaseFormScreen({ navigation }) {
       <PostingDialog
         visible={isConfirming}
         icon="download-outline"
-        title={t('purchases.confirmTitle', { count: qty })}
-        message={t('purchases.confirmMessage')}
+        title={t(`${textPrefix}.confirmTitle`, { count: qty })}
+        message={t(`${textPrefix}.confirmMessage`)}
         mutation={postPurchase}
-        successText={t('purchases.posted')}
+        successText={t(`${textPrefix}.posted`)}
         onPosted={(purchase) => navigation.replace('PurchaseDetail', { purchaseId: purchase.id })}
         onClose={() => setIsConfirming(false)}
       >

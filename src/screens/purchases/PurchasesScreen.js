@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { usePurchases } from '../../hooks/usePurchases';
-import { useStockDraft } from '../../hooks/useStockDraft';
+import { useHasDraft } from '../../hooks/useSavedDraft';
 import { formatMoney } from '../../utils/formatNumber';
-import { DocumentRow } from '../stock/DocumentParts';
+import { DocumentRow } from '../stock/DocumentRow';
 import { FigureColumn } from '../stock/FigureColumn';
-import { PagedList } from '../../components/PagedList';
+import { PurchaseStatusBadge } from './PurchaseStatusBadge';
 
 export function PurchasesScreen({ navigation }) {
   const { t } = useTranslation();
   const purchasesQuery = usePurchases();
-  const hasDraft = useStockDraft('purchase').lines.length > 0;
+  const hasDraft = useHasDraft('purchase');
 
   return (
     <Screen
@@ -60,7 +60,7 @@ function PurchaseRow({ purchase, onPress }) {
           figure={formatMoney(purchase.total)}
           color={isReversed ? 'textSecondary' : 'text'}
         >
-          {isReversed && <Badge tone="error" label={t('purchases.reversed')} />}
+          {isReversed && <PurchaseStatusBadge purchase={purchase} />}
         </FigureColumn>
       }
       onPress={onPress}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { useServices } from '../../context/ServicesContext';
@@ -20,7 +19,6 @@ export function SupplierSheet({ supplier, onSaved, onDelete, onClose }) {
   const { random } = useServices();
   const saveSupplier = useSaveSupplier();
   const [id] = useState(() => supplier?.id ?? random.createId());
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(supplierSchema),
     defaultValues: Object.fromEntries(FIELD_NAMES.map((name) => [name, supplier?.[name] ?? ''])),
@@ -46,7 +44,8 @@ export function SupplierSheet({ supplier, onSaved, onDelete, onClose }) {
       visible
       title={t(supplier ? 'suppliers.edit' : 'suppliers.add')}
       footer={footer}
-      onClose={formState.isDirty ? () => setIsDiscarding(true) : onClose}
+      isDirty={formState.isDirty}
+      onClose={onClose}
     >
       <FormTextField
         control={control}
@@ -62,17 +61,6 @@ export function SupplierSheet({ supplier, onSaved, onDelete, onClose }) {
         keyboardType="phone-pad"
       />
       <FormTextField control={control} name="note" label={t('suppliers.note')} />
-      <Dialog
-        visible={isDiscarding}
-        destructive
-        icon="create-outline"
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-        onCancel={() => setIsDiscarding(false)}
-      />
     </BottomSheet>
   );
 }

@@ -14,8 +14,8 @@ export function SuppliersScreen() {
   const { t } = useTranslation();
   const suppliersQuery = useSuppliers();
   const deleteSupplier = useDeleteSupplier();
-  const [task, setTask] = useState(null);
-  const endTask = () => setTask(null);
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
 
   function renderSupplier({ item: supplier }) {
     return (
@@ -23,7 +23,7 @@ export function SuppliersScreen() {
         chevron
         title={supplier.name}
         subtitle={[supplier.contactName, supplier.phone].filter(Boolean).join(' · ')}
-        onPress={() => setTask({ type: 'edit', supplier })}
+        onPress={() => setDialog({ type: 'edit', supplier })}
       />
     );
   }
@@ -33,7 +33,7 @@ export function SuppliersScreen() {
       title={t('suppliers.title')}
       scroll={false}
       footer={
-        <Button icon="add" title={t('suppliers.add')} onPress={() => setTask({ type: 'edit' })} />
+        <Button icon="add" title={t('suppliers.add')} onPress={() => setDialog({ type: 'edit' })} />
       }
     >
       <QueryState query={suppliersQuery}>
@@ -53,26 +53,26 @@ export function SuppliersScreen() {
           />
         )}
       </QueryState>
-      {task?.type === 'edit' && (
+      {dialog?.type === 'edit' && (
         <SupplierSheet
-          supplier={task.supplier}
-          onSaved={endTask}
-          onDelete={() => setTask({ ...task, type: 'delete' })}
-          onClose={endTask}
+          supplier={dialog.supplier}
+          onSaved={closeDialog}
+          onDelete={() => setDialog({ ...dialog, type: 'delete' })}
+          onClose={closeDialog}
         />
       )}
-      {task?.type === 'delete' && (
+      {dialog?.type === 'delete' && (
         <PostingDialog
           visible
           destructive
           icon="trash-outline"
-          title={t('suppliers.deleteTitle', { name: task.supplier.name })}
+          title={t('suppliers.deleteTitle', { name: dialog.supplier.name })}
           message={t('suppliers.deleteMessage')}
           confirmLabel={t('common.delete')}
           mutation={deleteSupplier}
-          variables={task.supplier.id}
+          variables={dialog.supplier.id}
           successText={t('suppliers.deleted')}
-          onClose={endTask}
+          onClose={closeDialog}
         />
       )}
     </Screen>

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { Text } from '../../components/Text';
-import { DraftLineRow, DraftLineSheet } from './DraftLine';
+import { DraftLineRow } from './DraftLineRow';
+import { DraftLineSheet } from './DraftLineSheet';
 
 /** The editable lines of a purchase or a transfer, under the document's fields in `header`. */
 export function DraftLineList({ draft, header }) {
@@ -43,29 +41,5 @@ export function DraftLineList({ draft, header }) {
         onClose={() => setEditedProduct(null)}
       />
     </>
-  );
-}
-
-export function AddProductButtons({ kind }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <ButtonRow>
-      <Button
-        compact
-        variant="secondary"
-        icon="barcode-outline"
-        title={t('common.scan')}
-        onPress={() => navigation.navigate('StockScanner', { kind })}
-      />
-      <Button
-        compact
-        variant="secondary"
-        icon="grid-outline"
-        title={t('checkout.pickProducts')}
-        onPress={() => navigation.navigate('StockPicker', { kind })}
-      />
-    </ButtonRow>
   );
 }

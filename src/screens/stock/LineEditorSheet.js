@@ -44,7 +44,7 @@ export function LineEditorSheet({
   const footer = (
     <ButtonRow>
       {Boolean(onClear) && (
-        <Button variant="neutral" title={t('stock.clearLine')} onPress={clearLine} />
+        <Button variant="destructiveTint" title={t('stock.clearLine')} onPress={clearLine} />
       )}
       <Button title={t('common.save')} onPress={saveLine} />
     </ButtonRow>

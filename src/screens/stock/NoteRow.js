@@ -12,15 +12,6 @@ import { ListRow } from '../../components/ListRow';
 export function NoteRow({ draft }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(stockDocumentNoteSchema),
-    defaultValues: { note: draft.note ?? '' },
-  });
-
-  const saveNote = handleSubmit((fields) => {
-    draft.setFields(fields);
-    setIsEditing(false);
-  });
 
   return (
     <>
@@ -30,21 +21,39 @@ export function NoteRow({ draft }) {
         title={draft.note ?? t('stock.addNote')}
         onPress={() => setIsEditing(true)}
       />
-      <BottomSheet
-        visible={isEditing}
-        title={t('stock.addNote')}
-        onClose={() => setIsEditing(false)}
-        footer={<Button title={t('common.save')} onPress={saveNote} />}
-      >
-        <FormTextField
-          autoFocus
-          control={control}
-          name="note"
-          label={t('stock.note')}
-          placeholder={t('stock.notePlaceholder')}
-          onSubmitEditing={saveNote}
-        />
-      </BottomSheet>
+      {isEditing && <NoteSheet draft={draft} onClose={() => setIsEditing(false)} />}
     </>
+  );
+}
+
+function NoteSheet({ draft, onClose }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(stockDocumentNoteSchema),
+    defaultValues: { note: draft.note ?? '' },
+  });
+
+  const saveNote = handleSubmit((fields) => {
+    draft.setFields(fields);
+    onClose();
+  });
+
+  return (
+    <BottomSheet
+      visible
+      title={t('stock.addNote')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button title={t('common.save')} onPress={saveNote} />}
+    >
+      <FormTextField
+        autoFocus
+        control={control}
+        name="note"
+        label={t('stock.note')}
+        placeholder={t('stock.notePlaceholder')}
+        onSubmitEditing={saveNote}
+      />
+    </BottomSheet>
   );
 }

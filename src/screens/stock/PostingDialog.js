@@ -1,6 +1,7 @@
 import { Dialog } from '../../components/Dialog';
 import { useServices } from '../../context/ServicesContext';
 import { useCatalogActions } from '../../hooks/useCatalog';
+import { isAlreadyPostedError } from '../../hooks/useSavedDraft';
 import { useToast } from '../../hooks/useToast';
 
 /** Confirms a write, runs `mutation` with `variables`, and stays open with the cause if it fails. */
@@ -30,17 +31,19 @@ export function PostingDialog({
 
   function handleError() {
     haptics.playError();
-    // If the cause is a product that another phone deleted, this removes its line from the draft.
+    // The response may have been lost, or another phone may have changed a product.
     refreshCatalog();
+  }
+
+  function runMutation() {
+    mutation.mutate(variables, { onSuccess: handleSuccess, onError: handleError });
   }
 
   return (
     <Dialog
       loading={mutation.isPending}
       error={mutation.error}
-      onConfirm={() =>
-        mutation.mutate(variables, { onSuccess: handleSuccess, onError: handleError })
-      }
+      onConfirm={isAlreadyPostedError(mutation.error) ? undefined : runMutation}
       onCancel={closeDialog}
       {...dialogProps}
     />

@@ -8,11 +8,15 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useProduct } from '../../hooks/useCatalog';
+import { isAlreadyPostedError } from '../../hooks/useSavedDraft';
 import { useAdjustStock } from '../../hooks/useStockMoves';
 import { formatNumber } from '../../utils/formatNumber';
 import { PostingDialog } from './PostingDialog';
 import { ProductHeading } from './ProductHeading';
 import { AdjustReasonField, StockChangeField } from './StockAdjustFields';
+
+// Longer figures wrap in the dialog on a 320-point screen at the hero size.
+const MAX_HERO_LENGTH = 6;
 
 /** Takes a signed change of `product`'s stock and a reason, then asks for confirmation. */
 export function StockAdjustDialog({ product, onClose }) {
@@ -35,8 +39,8 @@ function StockAdjustment({ product, onClose }) {
       <AdjustmentConfirmation
         product={{ ...product, stock }}
         adjustment={{ id, productId: product.id, ...change }}
-        onPosted={onClose}
-        onClose={() => setChange(null)}
+        onDone={onClose}
+        onBack={() => setChange(null)}
       />
     );
   }
@@ -59,13 +63,14 @@ function StockAdjustment({ product, onClose }) {
   );
 }
 
-function AdjustmentConfirmation({ product, adjustment, onPosted, onClose }) {
+function AdjustmentConfirmation({ product, adjustment, onDone, onBack }) {
   const { t } = useTranslation();
   const adjustStock = useAdjustStock();
   // The catalog has the new stock before this dialog closes.
   const [stock] = useState(product.stock);
   const from = formatNumber(stock);
   const to = formatNumber(stock + adjustment.delta);
+  const variant = from.length + to.length > MAX_HERO_LENGTH ? 'figureLarge' : 'figureHero';
 
   return (
     <PostingDialog
@@ -76,12 +81,12 @@ function AdjustmentConfirmation({ product, adjustment, onPosted, onClose }) {
       mutation={adjustStock}
       variables={adjustment}
       successText={t('stock.adjusted')}
-      onPosted={onPosted}
-      onClose={onClose}
+      onPosted={onDone}
+      onClose={isAlreadyPostedError(adjustStock.error) ? onDone : onBack}
     >
-      <Text variant="figureHero" color="textSecondary" align="center" allowFontScaling={false}>
+      <Text variant={variant} color="textSecondary" align="center" allowFontScaling={false}>
         {from} →{' '}
-        <Text variant="figureHero" allowFontScaling={false}>
+        <Text variant={variant} allowFontScaling={false}>
           {to}
         </Text>
       </Text>

@@ -4,14 +4,15 @@ import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useOtherOwnedStores } from '../../hooks/useChainCatalog';
-import { useStockDraft } from '../../hooks/useStockDraft';
+import { useHasDraft } from '../../hooks/useSavedDraft';
 import { useStockTransfers } from '../../hooks/useStockTransfers';
 
 export function StockDocumentLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasPurchaseDraft = useStockDraft('purchase').lines.length > 0;
-  const hasCountDraft = useStockDraft('count').id !== null;
+  const hasPurchaseDraft = useHasDraft('purchase');
+  const hasCountDraft = useHasDraft('count');
+  const hasTransferDraft = useHasDraft('transfer');
   const hasOtherStores = useOtherOwnedStores().length > 0;
   const draftBadge = <Badge tone="info" label={t('stock.inProgress')} />;
 
@@ -36,7 +37,7 @@ export function StockDocumentLinks() {
           chevron
           icon="swap-horizontal-outline"
           title={t('stockTransfers.title')}
-          trailing={<InTransitBadge />}
+          trailing={hasTransferDraft ? draftBadge : <InTransitBadge />}
           onPress={() => navigation.navigate('StockTransfers')}
         />
       )}

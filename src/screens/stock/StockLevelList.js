@@ -2,19 +2,19 @@ import { isOutOfStock, needsRestock } from '@palmtill/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useActiveStore } from '../../hooks/useActiveStore';
 import { useProducts } from '../../hooks/useCatalog';
 import { formatNumber } from '../../utils/formatNumber';
 import { NoMatchingProducts } from '../products/NoMatchingProducts';
 import { ProductAvatar } from '../products/ProductAvatar';
+import { ProductSearchBar } from '../products/ProductSearchBar';
 import { StockBadge } from '../products/StockBadge';
 import { usePagedList } from '../products/usePagedList';
 import { describeCost } from './describeCost';
-import { FilterChips } from '../../components/FilterChips';
 
 /** The tracked products, opening on those to restock. A search hides `children`, above them. */
 export function StockLevelList({ onRefresh, onPressProduct, children }) {
@@ -27,38 +27,36 @@ export function StockLevelList({ onRefresh, onPressProduct, children }) {
   const { data, onEndReached } = usePagedList(productsByFilter[filter], `${filter} ${searchText}`);
 
   return (
-    <List
-      data={data}
-      onEndReached={onEndReached}
-      keyExtractor={(product) => product.id}
-      renderItem={({ item }) => (
-        <StockLevelRow product={item} onPress={() => onPressProduct(item)} />
-      )}
-      onRefresh={onRefresh}
-      header={
-        <>
-          <SearchField
-            placeholder={t('products.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-          {searchText === '' && children}
-          <FilterChips
-            itemsByFilter={productsByFilter}
-            getLabel={(value) => t(`stock.filters.${value}`)}
-            value={filter}
-            onChange={setSelectedFilter}
-          />
-        </>
-      }
-      empty={
-        searchText ? (
-          <NoMatchingProducts />
-        ) : (
-          <EmptyState icon="cube-outline" title={t(`stock.emptyFilters.${filter}`)} />
-        )
-      }
-    />
+    <>
+      <ProductSearchBar value={searchText} onChangeText={setSearchText} />
+      <List
+        data={data}
+        onEndReached={onEndReached}
+        keyExtractor={(product) => product.id}
+        renderItem={({ item }) => (
+          <StockLevelRow product={item} onPress={() => onPressProduct(item)} />
+        )}
+        onRefresh={onRefresh}
+        header={
+          <>
+            {searchText === '' && children}
+            <FilterChips
+              itemsByFilter={productsByFilter}
+              getLabel={(value) => t(`stock.filters.${value}`)}
+              value={filter}
+              onChange={setSelectedFilter}
+            />
+          </>
+        }
+        empty={
+          searchText ? (
+            <NoMatchingProducts />
+          ) : (
+            <EmptyState icon="cube-outline" title={t(`stock.emptyFilters.${filter}`)} />
+          )
+        }
+      />
+    </>
   );
 }
 

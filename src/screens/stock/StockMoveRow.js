@@ -5,7 +5,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { formatNumber, formatSignedNumber } from '../../utils/formatNumber';
 import { FigureColumn } from './FigureColumn';
 
-function getTitleKey({ reason, delta }) {
+function getTitleKey({ reason, delta, otherStoreName }) {
+  if (reason === 'transfer' && otherStoreName === null) return 'transferCancellation';
   if (reason === 'transfer') return delta < 0 ? 'transferOut' : 'transferIn';
   if (reason === 'purchase' && delta < 0) return 'purchaseReversal';
   if (reason === 'allowance' && delta < 0) return 'allowanceVoid';
@@ -27,13 +28,14 @@ export function StockMoveRow({ move }) {
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const documentRoute = getDocumentRoute(move);
-  const reference = move.invoiceId ? move.documentNumber : move.note;
+  const reference = move.invoiceId ? move.documentNumber : (move.note ?? move.otherStoreName);
+  const details = [reference, move.userName].filter(Boolean).join(' · ');
 
   return (
     <ListRow
       title={t(`stock.moveTitles.${getTitleKey(move)}`, { number: move.documentNumber })}
       color={documentRoute && 'accent'}
-      subtitle={`${[reference, move.userName].filter(Boolean).join(' · ')}\n${formatDateTime(move.at)}`}
+      subtitle={`${details}\n${formatDateTime(move.at)}`}
       trailing={
         <FigureColumn
           figure={formatSignedNumber(move.delta)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import { useStockDraft } from '../../hooks/useStockDraft';
+import { useToast } from '../../hooks/useToast';
 import { ProductGrid } from '../products/ProductGrid';
 import { DraftSummaryBar } from './DraftSummaryBar';
 
@@ -9,11 +10,18 @@ export function StockPickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { kind } = route.params;
   const { haptics } = useServices();
+  const toast = useToast();
   const draft = useStockDraft(kind);
+  const quantities = Object.fromEntries(draft.lines.map((line) => [line.productId, line.qty]));
 
   function addProduct(product) {
-    haptics.playLight();
-    draft.addProduct(product);
+    try {
+      draft.addProduct(product);
+      haptics.playLight();
+    } catch (error) {
+      haptics.playError();
+      toast.showError(error);
+    }
   }
 
   return (
@@ -25,7 +33,7 @@ export function StockPickerScreen({ navigation, route }) {
       <ProductGrid
         trackedOnly
         amountField="cost"
-        quantities={draft.quantities}
+        quantities={quantities}
         onPressProduct={addProduct}
         onScan={() => navigation.replace('StockScanner', { kind })}
       />

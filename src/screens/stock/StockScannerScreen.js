@@ -3,7 +3,8 @@ import { ListCard } from '../../components/ListCard';
 import { useStockDraft } from '../../hooks/useStockDraft';
 import { formatNumber } from '../../utils/formatNumber';
 import { ProductScanner } from '../scanner/ProductScanner';
-import { DraftLineRow, DraftLineSheet } from './DraftLine';
+import { DraftLineRow } from './DraftLineRow';
+import { DraftLineSheet } from './DraftLineSheet';
 import { DraftSummaryBar } from './DraftSummaryBar';
 
 const RECENT_LINE_COUNT = 10;
@@ -13,14 +14,10 @@ export function StockScannerScreen({ route }) {
   const [recentProductIds, setRecentProductIds] = useState([]);
   const [editedProduct, setEditedProduct] = useState(null);
   const recentLines = recentProductIds.flatMap(
-    (productId) => draft.lines.find((line) => line.productId === productId) ?? [],
+    (productId) => draft.linesByProductId.get(productId) ?? [],
   );
 
   function addProduct(product) {
-    if (!product.trackStock) {
-      const error = new Error(`Product ${product.id} has trackStock off.`);
-      throw Object.assign(error, { code: 'STOCK_NOT_TRACKED' });
-    }
     const qty = draft.addProduct(product);
     setRecentProductIds((ids) => [...new Set([product.id, ...ids])].slice(0, RECENT_LINE_COUNT));
     return `${product.name} × ${formatNumber(qty)}`;

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useActiveStore } from '../../hooks/useActiveStore';
 import { useCatalogQuery } from '../../hooks/useCatalog';
 import { useLowStockCount } from '../../hooks/useLowStockCount';
-import { useAddSuggestedLines } from '../../hooks/usePurchases';
+import { useStartRestock } from '../../hooks/usePurchases';
+import { useHasDraft } from '../../hooks/useSavedDraft';
 import { useToast } from '../../hooks/useToast';
 import { StockDocumentLinks } from './StockDocumentLinks';
 import { StockLevelList } from './StockLevelList';
@@ -16,6 +18,29 @@ export function StockScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useActiveStore();
   const catalogQuery = useCatalogQuery();
+  const hasProducts = catalogQuery.data?.productCount > 0;
+
+  const emptyState = (
+    <EmptyState
+      icon="cube-outline"
+      title={t('stock.emptyTitle')}
+      message={t('stock.emptyMessage')}
+      action={{
+        icon: 'add',
+        label: t('stock.addProduct'),
+        onPress: () => navigation.navigate('ProductForm', {}),
+      }}
+    />
+  );
+  const stockLevels = (
+    <StockLevelList
+      onRefresh={catalogQuery.refetch}
+      onPressProduct={(product) => navigation.navigate('StockHistory', { productId: product.id })}
+    >
+      <StockValueCard />
+      <StockDocumentLinks />
+    </StockLevelList>
+  );
 
   return (
     <Screen
@@ -23,21 +48,9 @@ export function StockScreen({ navigation }) {
       subtitle={store.name}
       leading="menu"
       scroll={false}
-      footer={<PurchaseButton />}
+      footer={hasProducts && <PurchaseButton />}
     >
-      <QueryState query={catalogQuery}>
-        {() => (
-          <StockLevelList
-            onRefresh={catalogQuery.refetch}
-            onPressProduct={(product) =>
-              navigation.navigate('StockHistory', { productId: product.id })
-            }
-          >
-            <StockValueCard />
-            <StockDocumentLinks />
-          </StockLevelList>
-        )}
-      </QueryState>
+      <QueryState query={catalogQuery}>{() => (hasProducts ? stockLevels : emptyState)}</QueryState>
     </Screen>
   );
 }
@@ -48,9 +61,13 @@ function PurchaseButton() {
   const navigation = useNavigation();
   const toast = useToast();
   const lowStockCount = useLowStockCount();
-  const addSuggestedLines = useAddSuggestedLines();
+  const hasDraft = useHasDraft('purchase');
+  const startRestock = useStartRestock();
   const openPurchase = () => navigation.navigate('PurchaseForm');
 
+  if (hasDraft) {
+    return <Button icon="create-outline" title={t('purchases.resume')} onPress={openPurchase} />;
+  }
   if (lowStockCount === 0) {
     return <Button icon="add" title={t('purchases.new')} onPress={openPurchase} />;
   }
@@ -58,9 +75,9 @@ function PurchaseButton() {
     <Button
       icon="download-outline"
       title={t('stock.restock', { count: lowStockCount })}
-      loading={addSuggestedLines.isPending}
+      loading={startRestock.isPending}
       onPress={() =>
-        addSuggestedLines.mutate(undefined, { onSuccess: openPurchase, onError: toast.showError })
+        startRestock.mutate(undefined, { onSuccess: openPurchase, onError: toast.showError })
       }
     />
   );

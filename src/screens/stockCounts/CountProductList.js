@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useProducts } from '../../hooks/useCatalog';
 import { useUncountedProducts } from '../../hooks/useStockCounts';
 import { formatNumber } from '../../utils/formatNumber';
 import { NoMatchingProducts } from '../products/NoMatchingProducts';
 import { ProductAvatar } from '../products/ProductAvatar';
+import { ProductSearchBar } from '../products/ProductSearchBar';
 import { usePagedList } from '../products/usePagedList';
 import { FigureColumn } from '../stock/FigureColumn';
-import { FilterChips } from '../../components/FilterChips';
 
 /** The products of a count in progress, in two groups. A search covers both, and every category. */
 export function CountProductList({ draft, onPressProduct }) {
@@ -32,48 +32,46 @@ export function CountProductList({ draft, onPressProduct }) {
   const { data, onEndReached } = usePagedList(listedProducts, `${filter} ${searchText}`);
 
   return (
-    <List
-      data={data}
-      onEndReached={onEndReached}
-      keyExtractor={(product) => product.id}
-      renderItem={({ item }) => (
-        <CountProductRow
-          product={item}
-          countedQty={draft.quantities[item.id]}
-          onPress={() => onPressProduct(item)}
-        />
-      )}
-      header={
-        <>
-          <SearchField
-            placeholder={t('products.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
+    <>
+      <ProductSearchBar value={searchText} onChangeText={setSearchText} />
+      <List
+        data={data}
+        onEndReached={onEndReached}
+        keyExtractor={(product) => product.id}
+        renderItem={({ item }) => (
+          <CountProductRow
+            product={item}
+            countedQty={draft.linesByProductId.get(item.id)?.qty}
+            onPress={() => onPressProduct(item)}
           />
-          {searchText === '' && (
-            <>
-              <CountProgress
-                countedCount={draft.lines.length}
-                uncountedCount={productsByFilter.uncounted.length}
-              />
-              <FilterChips
-                itemsByFilter={productsByFilter}
-                getLabel={(value) => t(`stockCounts.filters.${value}`)}
-                value={filter}
-                onChange={setFilter}
-              />
-            </>
-          )}
-        </>
-      }
-      empty={
-        searchText ? (
-          <NoMatchingProducts />
-        ) : (
-          <EmptyState icon="clipboard-outline" title={t(`stockCounts.emptyFilters.${filter}`)} />
-        )
-      }
-    />
+        )}
+        header={
+          <>
+            {searchText === '' && (
+              <>
+                <CountProgress
+                  countedCount={draft.lines.length}
+                  uncountedCount={productsByFilter.uncounted.length}
+                />
+                <FilterChips
+                  itemsByFilter={productsByFilter}
+                  getLabel={(value) => t(`stockCounts.filters.${value}`)}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </>
+            )}
+          </>
+        }
+        empty={
+          searchText ? (
+            <NoMatchingProducts />
+          ) : (
+            <EmptyState icon="clipboard-outline" title={t(`stockCounts.emptyFilters.${filter}`)} />
+          )
+        }
+      />
+    </>
   );
 }
 

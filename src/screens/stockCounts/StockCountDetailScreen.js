@@ -3,15 +3,15 @@ import { Badge } from '../../components/Badge';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useStockCount } from '../../hooks/useStockCounts';
-import { DocumentCard, formatDocumentTitle } from '../stock/DocumentParts';
-import { CountLineList, CountTotals } from './CountDifferences';
+import { DocumentCard } from '../stock/DocumentCard';
+import { formatDocumentTitle } from '../stock/formatDocumentTitle';
+import { CountLineList } from './CountLineList';
+import { CountTotals } from './CountTotals';
 
 export function StockCountDetailScreen({ route }) {
   const { t } = useTranslation();
   const countQuery = useStockCount(route.params.stockCountId);
-  const badge = (
-    <Badge tone="success" icon="checkmark-circle" label={t('stockCounts.postedStatus')} />
-  );
+  const badge = <Badge tone="success" label={t('stockCounts.postedStatus')} />;
 
   return (
     <Screen

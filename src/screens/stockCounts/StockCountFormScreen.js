@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useStockDraft } from '../../hooks/useStockDraft';
-import { DraftLineSheet } from '../stock/DraftLine';
+import { DraftLineSheet } from '../stock/DraftLineSheet';
 import { DraftScreen } from '../stock/DraftScreen';
 import { CountProductList } from './CountProductList';
 

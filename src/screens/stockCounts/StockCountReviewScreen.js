@@ -13,7 +13,8 @@ import {
 } from '../../hooks/useStockCounts';
 import { useStockDraft } from '../../hooks/useStockDraft';
 import { PostingDialog } from '../stock/PostingDialog';
-import { CountLineList, CountTotals } from './CountDifferences';
+import { CountLineList } from './CountLineList';
+import { CountTotals } from './CountTotals';
 
 export function StockCountReviewScreen({ navigation }) {
   const { t } = useTranslation();
@@ -69,6 +70,7 @@ function UncountedBanner({ draft }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const products = useUncountedProducts(draft).filter((product) => product.stock !== 0);
   const count = products.length;
+  const canAddLines = draft.lines.length + count <= draft.maxLineCount;
 
   function countAsZero() {
     setIsConfirming(false);
@@ -81,7 +83,12 @@ function UncountedBanner({ draft }) {
       <Banner
         tone="warning"
         message={t('stockCounts.uncounted', { count })}
-        action={{ label: t('stockCounts.countAsZero'), onPress: () => setIsConfirming(true) }}
+        action={
+          canAddLines && {
+            label: t('stockCounts.countAsZero'),
+            onPress: () => setIsConfirming(true),
+          }
+        }
       />
       <Dialog
         visible={isConfirming}

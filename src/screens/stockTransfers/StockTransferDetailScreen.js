@@ -10,10 +10,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useActiveStoreId } from '../../hooks/useActiveStore';
 import { useFormat } from '../../hooks/useFormat';
-import { useCancelTransfer, useStockTransfer } from '../../hooks/useStockTransfers';
+import { useStockTransfer } from '../../hooks/useStockTransfers';
 import { describeCost } from '../stock/describeCost';
-import { DocumentCard, formatDocumentTitle } from '../stock/DocumentParts';
-import { PostingDialog } from '../stock/PostingDialog';
+import { DocumentCard } from '../stock/DocumentCard';
+import { formatDocumentTitle } from '../stock/formatDocumentTitle';
+import { CancelTransferDialog } from './CancelTransferDialog';
 import { TransferLineRow } from './TransferLineRow';
 import { TransferStatusBadge } from './TransferStatusBadge';
 
@@ -22,9 +23,8 @@ export function StockTransferDetailScreen({ navigation, route }) {
   const { transferId } = route.params;
   const storeId = useActiveStoreId();
   const transferQuery = useStockTransfer(transferId);
-  const cancelTransfer = useCancelTransfer(transferId);
   const [isCancelling, setIsCancelling] = useState(false);
-  const { number, status, sourceStoreName, destinationStoreId } = transferQuery.data ?? {};
+  const { number, status, destinationStoreId } = transferQuery.data ?? {};
 
   const footer = (
     <ButtonRow>
@@ -58,18 +58,12 @@ export function StockTransferDetailScreen({ navigation, route }) {
           />
         )}
       </QueryState>
-      <PostingDialog
-        visible={isCancelling}
-        destructive
-        icon="arrow-undo-outline"
-        title={t('stockTransfers.cancelTitle', { number })}
-        message={t('stockTransfers.cancelMessage', { store: sourceStoreName })}
-        confirmLabel={t('stockTransfers.cancel')}
-        cancelLabel={t('stockTransfers.keep')}
-        mutation={cancelTransfer}
-        successText={t('stockTransfers.cancelled')}
-        onClose={() => setIsCancelling(false)}
-      />
+      {isCancelling && (
+        <CancelTransferDialog
+          transfer={transferQuery.data}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useActiveStoreId } from '../../hooks/useActiveStore';
-import { useStockDraft } from '../../hooks/useStockDraft';
+import { useHasDraft } from '../../hooks/useSavedDraft';
 import { useStockTransfers } from '../../hooks/useStockTransfers';
-import { DocumentRow } from '../stock/DocumentParts';
-import { PagedList } from '../../components/PagedList';
+import { DocumentRow } from '../stock/DocumentRow';
 import { TransferStatusBadge } from './TransferStatusBadge';
 
 export function StockTransfersScreen({ navigation }) {
   const { t } = useTranslation();
   const transfersQuery = useStockTransfers();
-  const hasDraft = useStockDraft('transfer').lines.length > 0;
+  const hasDraft = useHasDraft('transfer');
 
   return (
     <Screen

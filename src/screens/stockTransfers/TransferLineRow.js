@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { formatNumber } from '../../utils/formatNumber';
-import { DocumentLineRow } from '../stock/DocumentParts';
+import { DocumentLineRow } from '../stock/DocumentLineRow';
 import { FigureColumn } from '../stock/FigureColumn';
 
 /** Shows the quantity sent or, once `line.receivedQty` is set, the quantity that arrived. */

@@ -21,7 +21,11 @@ export function createStockTransfersApi(client) {
     receiveTransfer: (transferId, lines) =>
       client.post(`/stock-transfers/${transferId}/receive`, { lines }),
 
-    /** @returns {Promise<Schemas['StockTransfer']>} */
-    cancelTransfer: (transferId) => client.post(`/stock-transfers/${transferId}/cancel`),
+    /**
+     * @param {Schemas['StockTransferCancellationInput']} input
+     * @returns {Promise<Schemas['StockTransfer']>}
+     */
+    cancelTransfer: (transferId, input) =>
+      client.post(`/stock-transfers/${transferId}/cancel`, input),
   };
 }

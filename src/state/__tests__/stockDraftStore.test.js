@@ -43,6 +43,15 @@ test('discarding a draft removes it from storage', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
+test('changes made in quick succession share one write', async () => {
+  const { storage, draftStore } = await createSavedDraft();
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  await Promise.all(['a', 'b', 'c'].map((note) => draftStore.saveDraft(KEY, { ...DRAFT, note })));
+
+  expect(setItem.mock.calls).toEqual([[KEY, expect.stringContaining('"note":"c"')]]);
+});
+
 test('a failed write keeps the draft in memory and is reported', async () => {
   const storage = {
     ...createMemoryStorage(),

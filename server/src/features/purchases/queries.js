@@ -3,7 +3,10 @@ import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 const SELECT_SUMMARIES = `
   SELECT purchases.id, number, posted_at, users.name AS user_name, suppliers.name AS supplier_name,
-    purchases.note, reversed_at, totals.line_count, totals.total
+    supplier_id, purchases.note, reversed_at, totals.line_count, totals.total,
+    EXISTS (
+      SELECT FROM purchases AS replacement WHERE replacement.replaced_purchase_id = purchases.id
+    ) AS is_replaced
   FROM purchases
   JOIN users ON users.id = purchases.user_id
   LEFT JOIN suppliers ON suppliers.id = purchases.supplier_id
@@ -39,29 +42,44 @@ export function listPurchaseLines(db, purchaseId) {
   );
 }
 
-export function insertPurchase(db, header, { supplierId, note, lines }) {
+export function insertPurchase(db, header, purchase) {
   const { id, storeId, number, contentHash, postedAt, userId } = header;
-  const lineColumns = toColumns(lines, ['productId', 'qty', 'unitCost']);
+  const fields = [
+    purchase.supplierId,
+    purchase.note,
+    purchase.replacedPurchaseId,
+    purchase.receivedAt,
+  ];
+  const lineColumns = toColumns(purchase.lines, ['productId', 'qty', 'unitCost']);
   return executeStatement(
     db,
     `WITH header AS (
-       INSERT INTO purchases
-         (id, store_id, number, content_hash, posted_at, user_id, supplier_id, note)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+       INSERT INTO purchases (
+         id, store_id, number, content_hash, posted_at, user_id,
+         supplier_id, note, replaced_purchase_id, received_at
+       )
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      )
      INSERT INTO purchase_lines (purchase_id, product_id, qty, unit_cost, position)
-     SELECT $1, * FROM unnest($9::uuid[], $10::integer[], $11::integer[]) WITH ORDINALITY`,
-    [id, storeId, number, contentHash, postedAt, userId, supplierId, note, ...lineColumns],
+     SELECT $1, * FROM unnest($11::uuid[], $12::integer[], $13::integer[]) WITH ORDINALITY`,
+    [id, storeId, number, contentHash, postedAt, userId, ...fields, ...lineColumns],
   );
 }
 
-/** Returns 1 if this call reversed the purchase, otherwise 0. */
-export function markPurchaseReversed(db, storeId, purchaseId, now) {
-  return executeStatement(
+export function lockPurchase(db, storeId, purchaseId) {
+  return queryRow(
     db,
-    'UPDATE purchases SET reversed_at = $3 WHERE store_id = $1 AND id = $2 AND reversed_at IS NULL',
-    [storeId, purchaseId, now],
+    `SELECT id, received_at, reversed_at FROM purchases WHERE store_id = $1 AND id = $2
+     FOR NO KEY UPDATE`,
+    [storeId, purchaseId],
   );
+}
+
+export function markPurchaseReversed(db, purchaseId, now) {
+  return executeStatement(db, 'UPDATE purchases SET reversed_at = $2 WHERE id = $1', [
+    purchaseId,
+    now,
+  ]);
 }
 
 /** Lists products at or below `lowStockThreshold`, with their net sales since `salesSince`. */

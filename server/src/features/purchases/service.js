@@ -11,7 +11,7 @@ import { parseInput } from '../../http/parseInput.js';
 import { buildLineMoves, lockLineProducts, postDocument } from '../stock/documents.js';
 import { applyStockMoves } from '../stock/ledger.js';
 import { loadPage } from '../../db/pagination.js';
-import { applyReceiptCosts, revertReceiptCosts } from '../stock/receipts.js';
+import { applyReceiptCosts } from '../stock/receipts.js';
 import { findStore } from '../stores/queries.js';
 import { findActiveSupplier } from '../suppliers/queries.js';
 import {
@@ -20,8 +20,8 @@ import {
   listPurchaseLines,
   listPurchaseSummaries,
   listRestockProducts,
-  markPurchaseReversed,
 } from './queries.js';
+import { writeReversal } from './reversal.js';
 
 export function listPurchases({ pool }, { storeId }, { cursor }) {
   return loadPage((limit) => listPurchaseSummaries(pool, storeId, { cursor, limit }));
@@ -33,11 +33,12 @@ export async function getPurchase({ pool }, { storeId }, purchaseId) {
   return { ...summary, lines: await listPurchaseLines(pool, purchaseId) };
 }
 
+/** With `replacedPurchaseId`, it also reverses that purchase and takes over its date of receipt. */
 export async function postPurchase(dependencies, actor, input) {
   const { storeId, userId } = actor;
   const purchaseId = input.id;
   const content = parseInput(purchaseSchema, input);
-  const { supplierId, lines } = content;
+  const { replacedPurchaseId, supplierId, lines } = content;
   const document = { table: 'purchases', id: purchaseId, content };
 
   await postDocument(dependencies, actor, document, async (db, header) => {
@@ -45,27 +46,27 @@ export async function postPurchase(dependencies, actor, input) {
       throw new ApiError('SUPPLIER_UNAVAILABLE');
     }
     const now = header.postedAt;
-    const moves = buildLineMoves(lines, 1, { reason: 'purchase', userId, documentId: purchaseId });
+    const replacedPurchase =
+      replacedPurchaseId && (await reverseReplacedPurchase(db, actor, content, now));
+    const receivedAt = replacedPurchase?.receivedAt ?? now;
+    const moveFields = { reason: 'purchase', userId, at: receivedAt, documentId: purchaseId };
     await lockLineProducts(db, storeId, lines);
-    await insertPurchase(db, header, content);
+    await insertPurchase(db, header, { ...content, receivedAt });
+    await applyStockMoves(db, { storeId, now }, buildLineMoves(lines, 1, moveFields));
     await applyReceiptCosts(db, { storeId, purchaseId, now }, lines);
-    await applyStockMoves(db, { storeId, now }, moves);
   });
   return getPurchase(dependencies, actor, purchaseId);
 }
 
-export async function reversePurchase(dependencies, actor, purchaseId) {
-  const { storeId, userId } = actor;
-  const now = dependencies.clock.now();
+async function reverseReplacedPurchase(db, actor, { replacedPurchaseId, lines }, now) {
+  const summary = await findPurchaseSummary(db, actor.storeId, replacedPurchaseId);
+  if (summary?.isReplaced) throw new ApiError('PURCHASE_ALREADY_REPLACED');
+  return writeReversal(db, actor, { purchaseId: replacedPurchaseId, replacementLines: lines, now });
+}
 
-  await withTransaction(dependencies.pool, async (db) => {
-    const rowCount = await markPurchaseReversed(db, storeId, purchaseId, now);
-    if (rowCount === 0) return;
-    const lines = await listPurchaseLines(db, purchaseId);
-    const moves = buildLineMoves(lines, -1, { reason: 'purchase', userId, documentId: purchaseId });
-    await revertReceiptCosts(db, { storeId, purchaseId, now }, lines);
-    await applyStockMoves(db, { storeId, now }, moves);
-  });
+export async function reversePurchase(dependencies, actor, purchaseId) {
+  const now = dependencies.clock.now();
+  await withTransaction(dependencies.pool, (db) => writeReversal(db, actor, { purchaseId, now }));
   return getPurchase(dependencies, actor, purchaseId);
 }
 

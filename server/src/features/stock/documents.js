@@ -7,8 +7,7 @@ import { findDocumentState, lockProducts } from './queries.js';
 /**
  * Posts a purchase, count or transfer at most once. For a new `id` it calls
  * `writeDocument(db, header)` in a transaction; `header` has the columns that the three share.
- * A repeated `id` changes nothing, and is refused if its `content` differs. Numbers run across an
- * owner's stores, so that a transfer has one unambiguous number in both of its stores.
+ * A repeated `id` changes nothing, and is refused if its `content` differs.
  */
 export function postDocument({ pool, clock }, actor, { table, id, content }, writeDocument) {
   const { storeId, userId } = actor;
@@ -18,7 +17,7 @@ export function postDocument({ pool, clock }, actor, { table, id, content }, wri
 
   return withTransaction(pool, async (db) => {
     await lockOwner(db, userId);
-    const { postedContentHash, nextNumber } = await findDocumentState(db, table, userId, id);
+    const { postedContentHash, nextNumber } = await findDocumentState(db, table, storeId, id);
     if (postedContentHash === contentHash) return;
     if (postedContentHash !== null) throw new ApiError('STOCK_DOCUMENT_ALREADY_POSTED');
     const postedAt = clock.now();

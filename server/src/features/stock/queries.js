@@ -4,7 +4,7 @@ import { queryRow, queryRows } from '../../db/query.js';
 export function lockProducts(db, storeId, productIds) {
   return queryRows(
     db,
-    `SELECT id, stock, cost, active, track_stock FROM products
+    `SELECT id, stock, cost, counted_at, active, track_stock FROM products
      WHERE store_id = $1 AND id = ANY($2::uuid[])
      ORDER BY id
      FOR NO KEY UPDATE`,
@@ -30,14 +30,13 @@ export function findAdjustment(db, productId, adjustmentId) {
 }
 
 /** @param {'purchases' | 'stock_counts' | 'stock_transfers'} table */
-export function findDocumentState(db, table, ownerId, documentId) {
+export function findDocumentState(db, table, storeId, documentId) {
   return queryRow(
     db,
     `SELECT
        (SELECT content_hash FROM ${table} WHERE id = $2) AS posted_content_hash,
-       (SELECT coalesce(max(number), 0) + 1 FROM ${table}
-        WHERE store_id IN (SELECT id FROM stores WHERE owner_id = $1)) AS next_number`,
-    [ownerId, documentId],
+       (SELECT coalesce(max(number), 0) + 1 FROM ${table} WHERE store_id = $1) AS next_number`,
+    [storeId, documentId],
   );
 }
 
@@ -63,13 +62,18 @@ export function listMoveRows(db, productId, { cursor, limit }) {
        CASE page.reason
          WHEN 'purchase' THEN (SELECT number::text FROM purchases WHERE id = page.document_id)
          WHEN 'count' THEN (SELECT number::text FROM stock_counts WHERE id = page.document_id)
-         WHEN 'transfer' THEN (SELECT number::text FROM stock_transfers WHERE id = page.document_id)
+         WHEN 'transfer' THEN transfers.number::text
          ELSE (SELECT number FROM invoices WHERE id = page.invoice_id)
-       END AS document_number
+       END AS document_number,
+       other_store.name AS other_store_name
      FROM page
      CROSS JOIN newer_pages
      JOIN products ON products.id = page.product_id
      JOIN users ON users.id = page.user_id
+     LEFT JOIN stock_transfers AS transfers
+       ON page.reason = 'transfer' AND transfers.id = page.document_id
+     LEFT JOIN stores AS other_store ON other_store.id <> products.store_id AND other_store.id =
+       CASE WHEN page.delta < 0 THEN transfers.destination_store_id ELSE transfers.store_id END
      ORDER BY page.at DESC, page.id DESC`,
     [productId, cursor, limit],
     { prepare: false },

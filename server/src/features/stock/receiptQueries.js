@@ -1,21 +1,22 @@
 import { toColumns } from '../../db/columns.js';
 import { executeStatement, queryRows } from '../../db/query.js';
 
+const RECEIPT_KEYS = ['productId', 'qty', 'unitCost', 'previousStock', 'previousCost', 'countedAt'];
+
 export function insertReceipts(db, purchaseId, receipts) {
   return executeStatement(
     db,
     `INSERT INTO stock_receipts
-       (purchase_id, product_id, qty, unit_cost, previous_stock, previous_cost)
-     SELECT $1, * FROM unnest($2::uuid[], $3::integer[], $4::integer[], $5::bigint[], $6::integer[])`,
-    [
-      purchaseId,
-      ...toColumns(receipts, ['productId', 'qty', 'unitCost', 'previousStock', 'previousCost']),
-    ],
+       (purchase_id, product_id, qty, unit_cost, previous_stock, previous_cost, counted_at)
+     SELECT $1, * FROM unnest(
+       $2::uuid[], $3::integer[], $4::integer[], $5::bigint[], $6::integer[], $7::timestamptz[]
+     )`,
+    [purchaseId, ...toColumns(receipts, RECEIPT_KEYS)],
   );
 }
 
 /** Deletes a purchase's receipts. Returns each with its product's `currentCost` and later receipts. */
-export function deletePurchaseReceipts(db, purchaseId) {
+export function deletePurchaseReceipts(db, purchase) {
   return queryRows(
     db,
     `DELETE FROM stock_receipts AS removed WHERE purchase_id = $1
@@ -24,12 +25,13 @@ export function deletePurchaseReceipts(db, purchaseId) {
        ARRAY(
          SELECT json_build_object(
            'id', id, 'qty', qty, 'unitCost', unit_cost,
-           'previousStock', previous_stock, 'previousCost', previous_cost
+           'previousStock', previous_stock, 'previousCost', previous_cost,
+           'isRecounted', coalesce(counted_at > $2, false)
          )
          FROM stock_receipts WHERE product_id = removed.product_id AND id > removed.id
          ORDER BY id
        ) AS later_receipts`,
-    [purchaseId],
+    [purchase.id, purchase.receivedAt],
   );
 }
 

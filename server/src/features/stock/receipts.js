@@ -9,17 +9,16 @@ import {
 
 /**
  * Averages the `unitCost` of each of `lines` (`{ productId, qty, unitCost }`) into its product's
- * cost. Call it before the goods are added to stock. `purchaseId` is null for a transfer.
+ * cost. Call it after the goods are added to stock. `purchaseId` is null for a transfer.
  */
 export async function applyReceiptCosts(db, { storeId, purchaseId, now }, lines) {
   const costedLines = lines.filter((line) => line.unitCost !== null);
   const linesByProductId = new Map(costedLines.map((line) => [line.productId, line]));
   const products = await lockProducts(db, storeId, [...linesByProductId.keys()]);
-  const receipts = products.map((product) => ({
-    ...linesByProductId.get(product.id),
-    previousStock: product.stock,
-    previousCost: product.cost,
-  }));
+  const receipts = products.map(({ id, stock, cost, countedAt }) => {
+    const line = linesByProductId.get(id);
+    return { ...line, previousStock: stock - line.qty, previousCost: cost, countedAt };
+  });
   const costs = receipts.map((receipt) => ({
     productId: receipt.productId,
     cost: calculateAverageCost(receipt),
@@ -28,11 +27,9 @@ export async function applyReceiptCosts(db, { storeId, purchaseId, now }, lines)
   await updateProductCosts(db, costs, now);
 }
 
-/** Sets each product's cost to what it would be without the purchase that had `lines`. */
-export async function revertReceiptCosts(db, { storeId, purchaseId, now }, lines) {
-  const productIds = lines.map((line) => line.productId);
-  await lockProducts(db, storeId, productIds);
-  const removedReceipts = await deletePurchaseReceipts(db, purchaseId);
+/** Sets each cost to what it would be without `purchase`, whose products the caller has locked. */
+export async function revertReceiptCosts(db, purchase, now) {
+  const removedReceipts = await deletePurchaseReceipts(db, purchase);
   const results = removedReceipts.map((receipt) => ({
     productId: receipt.productId,
     ...recalculateCostWithoutReceipt(receipt, receipt.laterReceipts, receipt.currentCost),

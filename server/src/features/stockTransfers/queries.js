@@ -32,7 +32,8 @@ export function findTransferSummary(db, storeId, transferId) {
 export function lockTransfer(db, storeId, transferId) {
   return queryRow(
     db,
-    `SELECT id, status, store_id AS source_store_id, destination_store_id FROM stock_transfers
+    `SELECT id, status, posted_at, store_id AS source_store_id, destination_store_id
+     FROM stock_transfers
      WHERE $1 IN (store_id, destination_store_id) AND id = $2
      FOR NO KEY UPDATE`,
     [storeId, transferId],

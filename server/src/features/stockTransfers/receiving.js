@@ -8,8 +8,9 @@ import { applyReceiptCosts } from '../stock/receipts.js';
 
 /** Copies `receivedQty` onto `sentLines`. `receivedLines` must cover each, up to its `qty`. */
 export function matchReceivedLines(sentLines, receivedLines) {
-  if (receivedLines.length !== sentLines.length)
+  if (receivedLines.length !== sentLines.length) {
     throw new ApiError('INVALID_INPUT', { field: 'lines' });
+  }
   const quantities = new Map(receivedLines.map((line) => [line.productId, line.receivedQty]));
   return sentLines.map((line) => {
     const input = { qty: quantities.get(line.productId) };
@@ -33,6 +34,6 @@ export async function addReceivedGoods(db, { transfer, userId, now }, lines) {
     unitCost: line.unitCost,
   }));
   const moveFields = { reason: 'transfer', userId, documentId: transfer.id };
-  await applyReceiptCosts(db, { storeId, purchaseId: null, now }, destinationLines);
   await applyStockMoves(db, { storeId, now }, buildLineMoves(destinationLines, 1, moveFields));
+  await applyReceiptCosts(db, { storeId, purchaseId: null, now }, destinationLines);
 }

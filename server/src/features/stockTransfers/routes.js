@@ -29,7 +29,8 @@ export function createStockTransfersRouter(dependencies) {
   });
 
   router.post('/stock-transfers/:id/cancel', requireRole('owner'), async (request, response) => {
-    response.json(await cancelStockTransfer(dependencies, request.actor, request.params.id));
+    const input = { ...request.body, id: request.params.id };
+    response.json(await cancelStockTransfer(dependencies, request.actor, input));
   });
 
   return router;

@@ -69,7 +69,11 @@ export async function receiveStockTransfer(dependencies, actor, input) {
   return getStockTransfer(dependencies, actor, input.id);
 }
 
-export async function cancelStockTransfer(dependencies, actor, transferId) {
+/**
+ * Goods that were sent back (`isReturned`) enter stock now. Goods that never left enter it at the
+ * time of sending, because a count made since then already includes them.
+ */
+export async function cancelStockTransfer(dependencies, actor, { id: transferId, isReturned }) {
   const { storeId, userId } = actor;
   const now = dependencies.clock.now();
 
@@ -79,7 +83,13 @@ export async function cancelStockTransfer(dependencies, actor, transferId) {
     if (transfer.status === 'received') throw new ApiError('TRANSFER_ALREADY_RECEIVED');
 
     const lines = await listTransferLines(db, transferId);
-    const moves = buildLineMoves(lines, 1, { reason: 'transfer', userId, documentId: transferId });
+    const at = isReturned ? now : transfer.postedAt;
+    const moves = buildLineMoves(lines, 1, {
+      reason: 'transfer',
+      userId,
+      at,
+      documentId: transferId,
+    });
     await closeTransfer(db, transferId, { status: 'cancelled', now });
     await applyStockMoves(db, { storeId: transfer.sourceStoreId, now }, moves);
   });

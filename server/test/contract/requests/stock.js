@@ -33,7 +33,7 @@ export function buildStockRequests({ ids, newIds }) {
         body: { id: newIds.outgoingTransfer, destinationStoreId: ids.branch, lines: [line] },
       },
       getStockTransfer: { id: ids.outgoingTransfer },
-      cancelStockTransfer: { id: ids.outgoingTransfer },
+      cancelStockTransfer: { id: ids.outgoingTransfer, body: { isReturned: true } },
       receiveStockTransfer: {
         id: ids.incomingTransfer,
         body: { lines: [{ productId: ids.branchProduct, receivedQty: 3 }] },
