@@ -1,23 +1,16 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useServices } from '../../context/ServicesContext';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 
 export function PrintProgressDialog({ run: { request, doneCount }, onStop }) {
   const { t } = useTranslation();
-  const { keepAwake } = useServices();
   const totalCount = request.jobs.length;
   const isBluetooth = request.destination === 'bluetooth';
   const title = t(isBluetooth ? 'printer.progress.printing' : 'printer.progress.rendering');
 
   // A sleeping phone would suspend the run.
-  useEffect(() => {
-    keepAwake.activate();
-    return () => {
-      keepAwake.deactivate();
-    };
-  }, [keepAwake]);
+  useKeepAwake();
 
   return (
     <Dialog

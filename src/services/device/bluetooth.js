@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, ScanMode, State, fullUUID } from 'react-native-ble-plx';
+import { ignoreError } from '../offline/concurrency';
 import { PrinterError } from '../printing/PrinterError';
 
 const ANDROID_12_API_LEVEL = 31;
@@ -158,5 +159,3 @@ function toPrinterError(error, defaultCode) {
   const code = ERROR_CODES_BY_BLE_CODE[error.errorCode] ?? defaultCode;
   return new PrinterError(code, { cause: error });
 }
-
-function ignoreError() {}

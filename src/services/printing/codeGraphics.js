@@ -1,12 +1,13 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import JsBarcode from 'jsbarcode';
-import createQrCode from 'qrcode-generator';
+import { correction, generate as generateQrCode, mode } from 'lean-qr';
 import { PAPER_WIDTH_DOTS } from './layout';
 
 const BARCODE_HEIGHT_DOTS = 40;
-const QR_VERSION = 6;
 const QR_MODULE_DOTS = 3;
 const QR_GAP_DOTS = 64;
+// The Ministry requires two codes of one size, of version 6 or higher.
+const QR_OPTIONS = { minVersion: 6, maxVersion: 6, maxCorrectionLevel: correction.L };
 
 /**
  * A strip as wide as the paper. Lengths are in printer dots, 8 to the millimeter.
@@ -52,10 +53,7 @@ export function buildQrPairGraphic({ left, right }) {
 }
 
 function encodeQrModules(text) {
-  const qrCode = createQrCode(QR_VERSION, 'L');
-  // The library stores the low byte of each character, so it receives one character per byte.
-  qrCode.addData(String.fromCharCode(...utf8fromStringLoose(text)), 'Byte');
-  qrCode.make();
-  const indexes = [...Array(qrCode.getModuleCount()).keys()];
-  return indexes.map((row) => indexes.map((column) => qrCode.isDark(row, column)));
+  const qrCode = generateQrCode(mode.bytes(utf8fromStringLoose(text)), QR_OPTIONS);
+  const indexes = [...Array(qrCode.size).keys()];
+  return indexes.map((y) => indexes.map((x) => qrCode.get(x, y)));
 }

@@ -1,6 +1,6 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { createMutex } from '../offline/concurrency';
+import { createMutex, ignoreError } from '../offline/concurrency';
 import { PrinterError } from './PrinterError';
 import { renderEscPos, renderRecovery } from './renderEscPos';
 import { sendBytes } from './sendBytes';
@@ -13,7 +13,7 @@ import { waitForTimer } from './waitForTimer';
  */
 export function createPrinter({ storage, bluetooth }) {
   const pairingStore = createStore(
-    persist(() => ({ pairedPrinter: null }), {
+    persist(() => ({ pairedPrinter: null, needsRecovery: false }), {
       name: 'printer',
       version: 1,
       storage: createJSONStorage(() => storage),
@@ -24,7 +24,6 @@ export function createPrinter({ storage, bluetooth }) {
   const pendingJobs = new Map();
   const runExclusive = createMutex();
   let connection = null;
-  let needsRecovery = false;
 
   function handleDisconnect() {
     connection = null;
@@ -74,18 +73,24 @@ export function createPrinter({ storage, bluetooth }) {
     await pairingStore.setState({ pairedPrinter: { ...getPairedPrinter(), charset } });
   }
 
+  // The flag is stored because the app can be killed mid-job. Full storage must not prevent printing.
+  function setNeedsRecovery(needsRecovery) {
+    return pairingStore.setState({ needsRecovery }).catch(ignoreError);
+  }
+
   // An interrupted job is never resent automatically, because that could print two originals.
   async function sendJobBytes(bytes) {
     const activeConnection = await ensureConnection();
+    const { needsRecovery } = pairingStore.getState();
+    await setNeedsRecovery(true);
     try {
       if (needsRecovery) await sendBytes(activeConnection, renderRecovery());
       await sendBytes(activeConnection, bytes);
-      needsRecovery = false;
     } catch (error) {
-      needsRecovery = true;
       await closeConnection();
       throw error;
     }
+    await setNeedsRecovery(false);
   }
 
   async function runJob(job) {

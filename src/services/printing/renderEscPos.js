@@ -67,19 +67,26 @@ function renderGraphic(graphic) {
   ];
 }
 
-function rasterizeGraphic({ height, moduleWidth, moduleHeight, symbols }) {
+function rasterizeGraphic(graphic) {
+  const { height, moduleHeight } = graphic;
   const raster = new Uint8Array(height * commands.RASTER_ROW_BYTES);
-  for (const { left, modules } of symbols) {
-    for (let y = 0; y < height; y += 1) {
-      const row = modules[Math.floor(y / moduleHeight)];
-      for (let x = left; x < left + row.length * moduleWidth; x += 1) {
-        if (row[Math.floor((x - left) / moduleWidth)]) {
-          raster[y * commands.RASTER_ROW_BYTES + (x >> 3)] |= 0x80 >> (x % 8);
-        }
-      }
-    }
+  for (let top = 0; top < height; top += moduleHeight) {
+    const row = rasterizeModuleRow(graphic, top / moduleHeight);
+    for (let y = top; y < top + moduleHeight; y += 1) raster.set(row, y * row.length);
   }
   return raster;
+}
+
+function rasterizeModuleRow({ moduleWidth, symbols }, rowIndex) {
+  const row = new Uint8Array(commands.RASTER_ROW_BYTES);
+  for (const { left, modules } of symbols) {
+    modules[rowIndex].forEach((isDark, columnIndex) => {
+      if (!isDark) return;
+      const start = left + columnIndex * moduleWidth;
+      for (let x = start; x < start + moduleWidth; x += 1) row[x >> 3] |= 0x80 >> (x % 8);
+    });
+  }
+  return row;
 }
 
 function renderCut() {

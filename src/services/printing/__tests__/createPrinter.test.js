@@ -12,6 +12,12 @@ function createTextJob(text) {
   return createLayoutJob([createText(text)]);
 }
 
+async function interruptRaster(printer, bluetooth) {
+  bluetooth.setConditions({ disconnectsMidJob: true });
+  await getErrorCode(printer.printJob(createLayoutJob(buildTestLayout())));
+  bluetooth.setConditions({ disconnectsMidJob: false });
+}
+
 async function readPairingAfterRestart(storage) {
   const printer = createPrinter({ storage });
   await printer.start();
@@ -106,12 +112,30 @@ describe('printJob', () => {
 
   test('the job after an interrupted raster prints on a slip of its own', async () => {
     const { printer, bluetooth } = await createPairedPrinter();
-    bluetooth.setConditions({ disconnectsMidJob: true });
-    await getErrorCode(printer.printJob(createLayoutJob(buildTestLayout())));
-    bluetooth.setConditions({ disconnectsMidJob: false });
+    await interruptRaster(printer, bluetooth);
 
     await runToCompletion(printer.printJob(createTextJob('Tea')));
 
     expect(readPaper(bluetooth).at(-1)).toEqual(['Tea']);
+  });
+
+  test('an interrupted raster is also completed after a restart', async () => {
+    const { printer, bluetooth, storage } = await createPairedPrinter();
+    await interruptRaster(printer, bluetooth);
+    const restartedPrinter = createPrinter({ storage, bluetooth });
+    await restartedPrinter.start();
+
+    await runToCompletion(restartedPrinter.printJob(createTextJob('Tea')));
+
+    expect(readPaper(bluetooth).at(-1)).toEqual(['Tea']);
+  });
+
+  test('a job prints when storage is full', async () => {
+    const { printer, bluetooth, storage } = await createPairedPrinter();
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The database is full'));
+
+    await runToCompletion(printer.printJob(createTextJob('Tea')));
+
+    expect(readPaper(bluetooth)).toEqual([['Tea']]);
   });
 });
