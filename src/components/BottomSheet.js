@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from './Column';
 import { DiscardDialog } from './DiscardDialog';
+import { GutterContext } from './GutterContext';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Row';
@@ -40,7 +41,9 @@ export function BottomSheet({ visible, title, isDirty = false, onClose, footer, 
           />
         </Row>
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-          <Column style={styles.block}>{children}</Column>
+          <Column style={styles.block}>
+            <GutterContext value>{children}</GutterContext>
+          </Column>
         </ScrollView>
         {Boolean(footer) && (
           <Column gap="sm" style={styles.block}>

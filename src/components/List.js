@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { spacing } from '../styles/tokens';
 import { CardSegment } from './CardSegment';
 import { Column } from './Column';
+import { GutterContext } from './GutterContext';
 import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
 // FlashList is a third-party view, so it takes plain style objects.
-const CONTENT_STYLE = { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg };
+const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg };
 
 // New rows are inserted at the top and must come into view.
 const SCROLL_ANCHORING = { disabled: true };
@@ -34,20 +35,22 @@ export function List({
   }
 
   return (
-    <FlashList
-      data={data}
-      renderItem={card ? renderCardSegment : renderItem}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
-      ListEmptyComponent={empty || null}
-      CellRendererComponent={ListCell}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshControl={refreshControl}
-      {...listProps}
-    />
+    <GutterContext value>
+      <FlashList
+        data={data}
+        renderItem={card ? renderCardSegment : renderItem}
+        ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+        ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+        ListEmptyComponent={empty || null}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        refreshControl={refreshControl}
+        {...listProps}
+      />
+    </GutterContext>
   );
 }
 

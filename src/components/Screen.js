@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { FILL_STYLE, spacing } from '../styles/tokens';
+import { GutterContext } from './GutterContext';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -71,7 +72,9 @@ function FixedBody({ footer, bottomInset, children }) {
       keyboardVerticalOffset={-bottomInset}
       style={FILL_STYLE}
     >
-      <View style={FILL_STYLE}>{children}</View>
+      <View style={FILL_STYLE}>
+        <GutterContext value={false}>{children}</GutterContext>
+      </View>
       <ScreenFooter>{footer}</ScreenFooter>
     </KeyboardAvoidingView>
   );

@@ -1,15 +1,18 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from './Column';
+import { GutterContext } from './GutterContext';
 import { ListCard } from './ListCard';
 import { Row } from './Row';
 
 export function SkeletonRows({ count = 5 }) {
   const { t } = useTranslation();
+  const hasGutter = use(GutterContext);
 
   return (
-    <View accessible aria-busy aria-label={t('common.loading')}>
+    <View accessible aria-busy aria-label={t('common.loading')} style={!hasGutter && styles.gutter}>
       <ListCard>
         {Array.from({ length: count }, (_, index) => (
           <Row key={index} align="flex-start" style={styles.row}>
@@ -26,6 +29,7 @@ export function SkeletonRows({ count = 5 }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  gutter: { paddingVertical: theme.spacing.lg, paddingHorizontal: theme.spacing.xl },
   row: { padding: theme.spacing.lg },
   placeholder: (width) => ({
     width,
