@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { useRefreshNumbers } from './useNumbers';
+import { getStoreQueryKey } from '../state/createQueryClient';
+import { useActiveStoreId } from './useActiveStore';
 import { usePreferences } from './usePreferences';
 import { useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
@@ -38,11 +38,27 @@ export function useShareOrderTemplate(options) {
   });
 }
 
-export function useSetOrderItemLink() {
+/** Stays pending until the preview shows the change, so that no outdated one is confirmed. */
+function usePreviewMutation(mutationFn) {
+  const { queryClient } = useServices();
+  const queryKey = getStoreQueryKey(useActiveStoreId(), IMPORTS_KEY);
   return useStoreMutation({
-    mutationFn: (api, link) => api.onlineOrders.setItemLink(link),
-    invalidates: [IMPORTS_KEY],
+    mutationFn,
+    invalidates: [],
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
   });
+}
+
+export function useSetOrderItemLink() {
+  return usePreviewMutation((api, link) => api.onlineOrders.setItemLink(link));
+}
+
+export function useSetOrderBuyer(importId) {
+  return usePreviewMutation((api, buyer) => api.onlineOrders.setBuyer(importId, buyer));
+}
+
+export function useDetachOrderInvoice() {
+  return usePreviewMutation((api, invoiceId) => api.onlineOrders.detachInvoice(invoiceId));
 }
 
 /** Fetches the import's invoices on demand, so that printing starts from current print counts. */
@@ -51,27 +67,4 @@ export function useFetchOrderInvoices(importId) {
     mutationFn: (api) => api.onlineOrders.listInvoices(importId),
     invalidates: [[...IMPORTS_KEY, importId]],
   });
-}
-
-/** Issues `{ orderKeys, collectsShipping }` batch by batch. `issuedCount` is the progress. */
-export function useIssueOrders(importId, options) {
-  const refreshNumbers = useRefreshNumbers();
-  const [issuedCount, setIssuedCount] = useState(0);
-
-  async function issueAllBatches(api, request) {
-    let remainingCount = request.orderKeys.length;
-    setIssuedCount(0);
-    while (remainingCount > 0) {
-      ({ remainingCount } = await api.onlineOrders.issueBatch(importId, request));
-      setIssuedCount(request.orderKeys.length - remainingCount);
-    }
-    await refreshNumbers();
-  }
-
-  const mutation = useStoreMutation({
-    mutationFn: issueAllBatches,
-    refreshCatalog: true,
-    ...options,
-  });
-  return { ...mutation, issuedCount };
 }

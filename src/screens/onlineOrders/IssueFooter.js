@@ -6,6 +6,7 @@ import { Column } from '../../components/Column';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ValueRow } from '../../components/ValueRow';
+import { useDeviceNumbers } from '../../hooks/useNumbers';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { HoldToConfirmButton } from '../checkout/HoldToConfirmButton';
 import { groupOrdersByStatus } from './orderGroups';
@@ -16,9 +17,11 @@ export function IssueFooter({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const availableCount = availableNumberCount + useDeviceNumbers().heldCount;
   const readyOrders = groupOrdersByStatus(orders).ready;
   const orderKeys = readyOrders.map((order) => order.orderKey);
   const total = sumBy(readyOrders, (order) => order.total);
+  const needsDeviceNumbers = availableNumberCount < orderKeys.length;
 
   if (issuing.isPending) {
     return (
@@ -28,8 +31,8 @@ export function IssueFooter({
       />
     );
   }
-  if (availableNumberCount < orderKeys.length) {
-    const details = { requiredCount: orderKeys.length, availableCount: availableNumberCount };
+  if (availableCount < orderKeys.length) {
+    const details = { requiredCount: orderKeys.length, availableCount };
     return (
       <>
         <ErrorBanner error={{ code: 'NOT_ENOUGH_NUMBERS', details }} />
@@ -49,7 +52,7 @@ export function IssueFooter({
           total: formatMoney(total),
         })}
         hint={t('onlineOrders.holdHint', { count: orderKeys.length })}
-        onConfirm={() => issuing.mutate({ orderKeys, collectsShipping })}
+        onConfirm={() => issuing.mutate({ orderKeys, collectsShipping, needsDeviceNumbers })}
       />
     </>
   );

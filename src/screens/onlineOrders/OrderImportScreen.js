@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { useIssueOrders, useOrderImport } from '../../hooks/useOnlineOrders';
+import { useIssueOrders } from '../../hooks/useIssueOrders';
+import { useOrderImport } from '../../hooks/useOnlineOrders';
 import { useToast } from '../../hooks/useToast';
 import { IssueFooter } from './IssueFooter';
 import { OrderList } from './OrderList';
 import { PrintFooter } from './PrintFooter';
-import { isPrintableInvoice } from './orderGroups';
+import { listPrintableInvoices } from './orderGroups';
 
 export function OrderImportScreen({ route }) {
   const { t } = useTranslation();
@@ -25,16 +26,14 @@ export function OrderImportScreen({ route }) {
       setSelectedStatus('invoiced');
     },
     onError: () => haptics.playError(),
-    // Also after a failure, which can follow batches that were issued.
-    onSettled: () => importQuery.refetch(),
   });
 
   function renderFooter() {
     if (issuing.isPending || orderImport.orders.some((order) => order.status === 'ready')) {
       return <IssueFooter orderImport={orderImport} issuing={issuing} />;
     }
-    const hasPaper = orderImport.orders.some((order) => isPrintableInvoice(order.invoice));
-    return hasPaper && <PrintFooter orderImport={orderImport} />;
+    const invoices = listPrintableInvoices(orderImport.orders);
+    return invoices.length > 0 && <PrintFooter importId={orderImport.id} invoices={invoices} />;
   }
 
   return (
@@ -50,6 +49,7 @@ export function OrderImportScreen({ route }) {
             orderImport={data}
             selectedStatus={selectedStatus}
             onSelectStatus={setSelectedStatus}
+            onRefresh={importQuery.refetch}
           />
         )}
       </QueryState>

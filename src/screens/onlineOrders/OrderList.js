@@ -10,11 +10,12 @@ import { OrderRow } from './OrderRow';
 import { OrderSheet } from './OrderSheet';
 import { groupOrdersByStatus } from './orderGroups';
 
-const ATTENTION_STATUSES = ['needsCorrection', 'faulty'];
+const ATTENTION_STATUSES = ['needsCorrection', 'faulty', 'voided'];
 
-export function OrderList({ orderImport, selectedStatus, onSelectStatus }) {
+export function OrderList({ orderImport, selectedStatus, onSelectStatus, onRefresh }) {
   const { t } = useTranslation();
-  const [openOrder, setOpenOrder] = useState(null);
+  const [openOrderKey, setOpenOrderKey] = useState(null);
+  const openOrder = orderImport.orders.find((order) => order.orderKey === openOrderKey);
   const groups = groupOrdersByStatus(orderImport.orders);
   const statuses = Object.keys(groups).filter((status) => groups[status].length > 0);
   const activeStatus = statuses.includes(selectedStatus) ? selectedStatus : statuses[0];
@@ -43,9 +44,18 @@ export function OrderList({ orderImport, selectedStatus, onSelectStatus }) {
         data={groups[activeStatus]}
         keyExtractor={(order) => order.orderKey}
         header={header}
-        renderItem={({ item }) => <OrderRow order={item} onPress={() => setOpenOrder(item)} />}
+        renderItem={({ item }) => (
+          <OrderRow order={item} onPress={() => setOpenOrderKey(item.orderKey)} />
+        )}
+        onRefresh={onRefresh}
       />
-      {openOrder && <OrderSheet order={openOrder} onClose={() => setOpenOrder(null)} />}
+      {openOrder && (
+        <OrderSheet
+          importId={orderImport.id}
+          order={openOrder}
+          onClose={() => setOpenOrderKey(null)}
+        />
+      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ export function OrderRow({ order, onPress }) {
   const amount = (
     <Column gap="xs" align="flex-end">
       <Text variant="figure">{formatMoney(invoice?.total ?? order.total)}</Text>
-      {invoice?.status === 'voided' && <Badge label={t('onlineOrders.voided')} />}
+      {invoice?.status === 'voided' && <Badge label={t('onlineOrders.statuses.voided')} />}
     </Column>
   );
 

@@ -2,30 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { Text } from '../../components/Text';
+import { FooterHint } from '../../components/FooterHint';
 import { useFetchOrderInvoices } from '../../hooks/useOnlineOrders';
 import { useIsUnprinted } from '../../hooks/usePrinter';
 import { usePrinting } from '../../hooks/usePrinting';
 import { PrintPrompt } from '../printer/PrintPrompt';
-import { isPrintableInvoice } from './orderGroups';
 
-/** Prints or shares the proofs that are not printed yet, or all of them once none is left. */
-export function PrintFooter({ orderImport }) {
+/** Prints or shares those of `invoices` that are not printed yet, or all once none is left. */
+export function PrintFooter({ importId, invoices }) {
   const { t } = useTranslation();
   const printing = usePrinting();
   const isUnprinted = useIsUnprinted();
-  const fetching = useFetchOrderInvoices(orderImport.id);
+  const fetching = useFetchOrderInvoices(importId);
   const isBusy = fetching.isPending || printing.isBusy;
-  const count = orderImport.orders
-    .map((order) => order.invoice)
-    .filter((invoice) => isPrintableInvoice(invoice) && isUnprinted(invoice)).length;
+  const unprintedCount = invoices.filter(isUnprinted).length;
+  const isReprint = unprintedCount === 0;
 
   function outputProofs(outputInvoices) {
+    const invoiceIds = new Set(invoices.map((invoice) => invoice.id));
+    const isSelected = (invoice) =>
+      invoiceIds.has(invoice.id) && (isReprint || isUnprinted(invoice));
     fetching.mutate(undefined, {
-      onSuccess(invoices) {
-        const printableInvoices = invoices.filter(isPrintableInvoice);
-        const selectedInvoices =
-          count > 0 ? printableInvoices.filter(isUnprinted) : printableInvoices;
+      onSuccess(completeInvoices) {
+        const selectedInvoices = completeInvoices.filter(isSelected);
         if (selectedInvoices.length > 0) outputInvoices(selectedInvoices);
       },
     });
@@ -34,9 +33,13 @@ export function PrintFooter({ orderImport }) {
   return (
     <>
       <ErrorBanner error={fetching.error} />
-      <Text variant="small" color="textSecondary" align="center">
-        {count > 0 ? t('onlineOrders.unprinted', { count }) : t('onlineOrders.allPrinted')}
-      </Text>
+      <FooterHint
+        text={
+          isReprint
+            ? t('onlineOrders.allPrinted')
+            : t('onlineOrders.unprinted', { count: unprintedCount })
+        }
+      />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -45,8 +48,8 @@ export function PrintFooter({ orderImport }) {
           onPress={() => outputProofs(printing.shareInvoices)}
         />
         <Button
-          variant={count > 0 ? 'primary' : 'secondary'}
-          title={t(count > 0 ? 'onlineOrders.printAll' : 'onlineOrders.reprintAll')}
+          variant={isReprint ? 'secondary' : 'primary'}
+          title={t(isReprint ? 'onlineOrders.reprintAll' : 'onlineOrders.printAll')}
           loading={isBusy}
           onPress={() => outputProofs(printing.printInvoices)}
         />

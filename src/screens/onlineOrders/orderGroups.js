@@ -1,6 +1,8 @@
 import { hasProof } from '@palmtill/domain';
 
-const STATUSES = ['ready', 'needsCorrection', 'faulty', 'skipped', 'invoiced'];
+const STATUSES = ['ready', 'needsCorrection', 'faulty', 'voided', 'skipped', 'invoiced'];
+
+export const BUYER_FIELDS = ['buyerTaxId', 'carrier', 'donationCode'];
 
 /** Groups `orders` by status, in display order. */
 export function groupOrdersByStatus(orders) {
@@ -17,7 +19,10 @@ export function listLinkableItems(orders) {
   return [...new Map(items.map((item) => [item.itemKey, item])).values()];
 }
 
-/** Whether an order's `invoice`, which can be null, has a proof to print. */
-export function isPrintableInvoice(invoice) {
-  return invoice?.status === 'issued' && hasProof(invoice);
+/** Returns the invoices of `orders` that have a proof, except those that are to be voided. */
+export function listPrintableInvoices(orders) {
+  return orders
+    .filter(({ invoice, correction }) => invoice?.status === 'issued' && correction !== 'void')
+    .map((order) => order.invoice)
+    .filter(hasProof);
 }

@@ -24,6 +24,11 @@ export function createOnlineOrdersApi(client) {
     /** @returns {Promise<{ remainingCount: number }>} */
     issueBatch: (importId, request) => client.post(`/order-imports/${importId}/invoices`, request),
 
+    /** @param {Schemas['OrderBuyer']} buyer */
+    setBuyer: (importId, buyer) => client.put(`/order-imports/${importId}/buyers`, buyer),
+
+    detachInvoice: (invoiceId) => client.delete(`/order-invoices/${invoiceId}`),
+
     /** @param {Schemas['OrderItemLink']} link */
     setItemLink: (link) => client.put('/order-item-links', link),
 

@@ -64,6 +64,7 @@ function findItemFault({ name, sku, barcode, qty, returnedQty, unitPrice, promot
 /**
  * Parses a row of `extractTable` to `{ rowNumber, values, fault }`. `values` omits blank and invalid
  * cells, except that an invalid order number is kept to group the rows of its faulty order.
+ * A formula error identifies no order, so it is omitted too.
  */
 export function parseOrderRow({ rowNumber, cells }) {
   const values = {};
@@ -73,7 +74,9 @@ export function parseOrderRow({ rowNumber, cells }) {
     const { value, errorCode } = parseField(text, FIELD_RULES[field]);
     if (errorCode) {
       fault ??= { code: errorCode, field, text: quoteCell(text) };
-      if (field === 'orderNumber') values.orderNumber = quoteCell(text);
+      if (field === 'orderNumber' && errorCode !== 'CELL_FORMULA_ERROR') {
+        values.orderNumber = quoteCell(text);
+      }
     } else if (value !== null) {
       values[field] = value;
     }

@@ -11,7 +11,8 @@ export default {
   ORDER_RETURNED: 'Returned',
   ORDER_PARTLY_RETURNED: 'Partly returned',
   ORDER_RETURN_REQUESTED: 'Return or refund requested',
+  ORDER_SUPERSEDED: 'Changed in a later file',
   ORDER_TOTAL_ZERO: 'The total is $0',
-  ORDER_TAX_ID_MISTYPED: 'This tax ID is probably mistyped.',
+  ORDER_TAX_ID_MISTYPED: 'Probably mistyped.',
   ORDER_VALUES_DIFFER: 'An earlier row of this order has another value.',
 };

@@ -10,7 +10,8 @@ export default {
   ORDER_RETURNED: '已退貨',
   ORDER_PARTLY_RETURNED: '部分退貨',
   ORDER_RETURN_REQUESTED: '已申請退貨或退款',
+  ORDER_SUPERSEDED: '較新的檔案已更新這筆訂單',
   ORDER_TOTAL_ZERO: '金額為 $0',
-  ORDER_TAX_ID_MISTYPED: '這個統一編號可能打錯了。',
+  ORDER_TAX_ID_MISTYPED: '可能打錯了。',
   ORDER_VALUES_DIFFER: '與這筆訂單前面幾列的內容不同。',
 };

@@ -10,6 +10,8 @@ import { holdConfirmButton, typeInto } from '../../checkout/__tests__/checkoutSt
 
 const IMPORT_ID = '3f0c8a52-6f0e-4c1b-9d55-0a1b2c3d4e5f';
 const ISSUE_ROUTE = 'POST /order-imports/{id}/invoices';
+const BUYER_ROUTE = 'PUT /order-imports/{id}/buyers';
+const NO_BUYER = { buyerTaxId: null, carrier: null, donationCode: null };
 
 function buildReadyOrder(orderNumber) {
   const amounts = { itemsTotal: 100, discount: 0, shipping: 0, total: 100 };
@@ -18,25 +20,43 @@ function buildReadyOrder(orderNumber) {
     orderNumber,
     status: 'ready',
     items: [],
-    buyer: {},
+    buyer: NO_BUYER,
     invoice: null,
     ...amounts,
   };
 }
 
-function createOrdersApi({ availableNumberCount = 50 } = {}) {
-  const fakeApi = createFakeApi();
-  fakeApi.respond('GET /order-imports', []);
-  fakeApi.respond('POST /order-imports', { id: IMPORT_ID });
+function buildInvoicedOrder(fakeApi, overrides) {
+  fakeApi.addProduct();
+  fakeApi.addNumberRange();
+  const { id, number, issuedAt, total, printCount } = fakeApi.addInvoice();
+  const status = overrides.status === 'voided' ? 'voided' : 'issued';
+  const invoice = { id, number, issuedAt, total, printCount, status };
+  return {
+    ...buildReadyOrder('A1'),
+    invoice: { ...invoice, allowanceTotal: 0, includesShipping: false },
+    ...overrides,
+  };
+}
+
+function respondWithImport(fakeApi, overrides) {
   fakeApi.respond('GET /order-imports/{id}', {
     id: IMPORT_ID,
     fileName: 'orders.xlsx',
     createdAt: '2027-01-08T06:00:00.000Z',
     ignoredHeaders: [],
     collectsShipping: false,
-    availableNumberCount,
+    availableNumberCount: 50,
     orders: ['A1', 'A2', 'A3'].map(buildReadyOrder),
+    ...overrides,
   });
+}
+
+function createOrdersApi(importOverrides) {
+  const fakeApi = createFakeApi();
+  fakeApi.respond('GET /order-imports', []);
+  fakeApi.respond('POST /order-imports', { id: IMPORT_ID });
+  respondWithImport(fakeApi, importOverrides);
   return fakeApi;
 }
 
@@ -82,4 +102,70 @@ test('issuing shows its progress while it requests the next batch', async () => 
   await advanceTime(2000);
 
   expect(screen.getByText('2 / 3')).toBeOnTheScreen();
+});
+
+test("this phone's numbers are returned first when the orders need them", async () => {
+  const fakeApi = createOrdersApi({ availableNumberCount: 2 });
+  fakeApi.addNumberRange({ end: 52 });
+  fakeApi.respond(ISSUE_ROUTE, { remainingCount: 0 });
+  fakeApi.delay(ISSUE_ROUTE, 2000);
+  const user = await chooseOrderFile(fakeApi);
+  await screen.findByText('3 orders ready to invoice');
+
+  await holdConfirmButton(user);
+
+  expect(fakeApi.getRequests('POST /number-blocks/{id}/return')).toHaveLength(1);
+});
+
+test('a tax ID that fails the checksum is saved after a confirmation', async () => {
+  const buyer = { ...NO_BUYER, buyerTaxId: '04595253' };
+  const fakeApi = createOrdersApi({
+    orders: [{ ...buildReadyOrder('A1'), status: 'faulty', correction: 'buyer', buyer }],
+  });
+  fakeApi.respond(BUYER_ROUTE, () => undefined);
+  const user = await chooseOrderFile(fakeApi);
+  await pressButton(user, /^A1/);
+  await pressButton(user, 'Edit tax ID or carrier');
+
+  await pressButton(user, 'Save');
+  await pressButton(user, /^Use it/);
+
+  expect(fakeApi.getRequests(BUYER_ROUTE)).toMatchObject([{ body: { orderKey: 'A1', ...buyer } }]);
+});
+
+test('"Invoice again" makes an order with a voided invoice ready', async () => {
+  const fakeApi = createOrdersApi();
+  respondWithImport(fakeApi, { orders: [buildInvoicedOrder(fakeApi, { status: 'voided' })] });
+  fakeApi.respond('DELETE /order-invoices/{id}', () => respondWithImport(fakeApi));
+  const user = await chooseOrderFile(fakeApi);
+  await pressButton(user, /^A1/);
+
+  await pressButton(user, 'Invoice again');
+
+  expect(await screen.findByText(/^Ready to invoice/)).toBeOnTheScreen();
+});
+
+describe('an invoiced order that the file cancels', () => {
+  async function openCancelledOrderFile() {
+    const fakeApi = createOrdersApi();
+    const order = buildInvoicedOrder(fakeApi, { status: 'needsCorrection', correction: 'void' });
+    respondWithImport(fakeApi, { orders: [order] });
+    const user = await chooseOrderFile(fakeApi);
+    await screen.findByText('1 order invoiced');
+    return user;
+  }
+
+  test('leads to its void form', async () => {
+    const user = await openCancelledOrderFile();
+
+    await pressButton(user, /^A1/);
+    await pressButton(user, 'Void');
+
+    expect(await screen.findByLabelText('Reason')).toBeOnTheScreen();
+  });
+
+  test('is not offered for printing', async () => {
+    await openCancelledOrderFile();
+    expect(screen.queryByRole('button', { name: 'Print all' })).toBeNull();
+  });
 });
