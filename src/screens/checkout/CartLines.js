@@ -19,6 +19,16 @@ export function CartLines({ lines, onEdit }) {
   );
 }
 
+// A shortage does not block the sale: stock may go negative.
+function describeShortage(t, product, qty) {
+  if (!product?.trackStock || qty <= product.stock) {
+    return null;
+  }
+  return product.stock > 0
+    ? t('checkout.onlyInStock', { stock: product.stock })
+    : t('checkout.outOfStock');
+}
+
 const CartLine = memo(function CartLine({ line, onEdit }) {
   const { t } = useTranslation();
   const { setLineQty } = useCartActions();
@@ -34,6 +44,7 @@ const CartLine = memo(function CartLine({ line, onEdit }) {
       name={line.name}
       amount={line.qty * line.unitPrice}
       detail={details.filter(Boolean).join(' · ')}
+      warning={describeShortage(t, product, line.qty)}
       quantity={line.qty}
       onQuantityChange={(qty) => setLineQty(line.id, qty)}
       onPress={() => onEdit(line)}

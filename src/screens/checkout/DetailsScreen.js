@@ -1,11 +1,10 @@
-import { hasValidTaxIdChecksum } from '@palmtill/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { FooterHint } from '../../components/FooterHint';
 import { HeroAmount } from '../../components/HeroAmount';
 import { useCart, useCartEvaluation } from '../../hooks/useCart';
+import { useTaxIdConfirmation } from '../../hooks/useTaxIdConfirmation';
 import { formatMoney } from '../../utils/formatNumber';
 import { BuyerCard } from './BuyerCard';
 import { CheckoutStep } from './CheckoutStep';
@@ -16,19 +15,10 @@ export function DetailsScreen({ navigation }) {
   const { t } = useTranslation();
   const cart = useCart();
   const { sale, totals, itemCount, errorCodes, isValid } = useCartEvaluation(cart);
-  const [isTaxIdDialogVisible, setIsTaxIdDialogVisible] = useState(false);
-
-  function openConfirmStep() {
-    setIsTaxIdDialogVisible(false);
-    navigation.navigate('CheckoutConfirm');
-  }
+  const { confirmTaxId, dialogProps } = useTaxIdConfirmation();
 
   function handleNext() {
-    if (sale.buyerTaxId && !hasValidTaxIdChecksum(sale.buyerTaxId)) {
-      setIsTaxIdDialogVisible(true);
-    } else {
-      openConfirmStep();
-    }
+    confirmTaxId(sale.buyerTaxId, () => navigation.navigate('CheckoutConfirm'));
   }
 
   const caption =
@@ -56,17 +46,7 @@ export function DetailsScreen({ navigation }) {
         cashReceived={sale.cashReceived}
         errorCodes={errorCodes}
       />
-      <Dialog
-        visible={isTaxIdDialogVisible}
-        icon="help-circle-outline"
-        tone="warning"
-        title={t('checkout.taxIdDoubtTitle')}
-        message={t('checkout.taxIdDoubtMessage', { taxId: sale.buyerTaxId })}
-        confirmLabel={t('checkout.useAnyway')}
-        cancelLabel={t('common.edit')}
-        onConfirm={openConfirmStep}
-        onCancel={() => setIsTaxIdDialogVisible(false)}
-      />
+      <Dialog {...dialogProps} message={t('checkout.taxIdDoubtMessage')} />
     </CheckoutStep>
   );
 }

@@ -1,6 +1,7 @@
 import { MAX_LINE_QTY } from '@palmtill/domain';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
@@ -19,6 +20,7 @@ export function LineRow({
   name,
   amount,
   detail,
+  warning,
   quantity,
   maxQuantity = MAX_LINE_QTY,
   onQuantityChange,
@@ -50,6 +52,7 @@ export function LineRow({
               </Text>
             )}
           </View>
+          {Boolean(warning) && <Badge tone="warning" icon="warning" label={warning} />}
         </View>
       </Description>
       <Stepper
@@ -72,8 +75,9 @@ const styles = StyleSheet.create((theme) => ({
     flexBasis: DESCRIPTION_MIN_WIDTH,
     gap: theme.spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start' },
   figures: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -48,6 +48,18 @@ describe('Step 1', () => {
     expect(formatMoney.mock.calls.filter(([amount]) => amount === 95)).toHaveLength(1);
   });
 
+  test('a quantity above the stock shows a warning, and can still be sold', async () => {
+    const { user } = await openCheckout();
+    await pressButton(user, 'Add Tea');
+    await user.press(screen.getAllByText('Tea')[0]);
+
+    typeInto('Quantity', '12');
+    await pressButton(user, 'Save');
+
+    expect(screen.getByText('Only 10 in stock')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Next · 12 items/ })).toBeEnabled();
+  });
+
   test('50 remaining numbers show a warning', async () => {
     await openCheckout();
 
@@ -78,7 +90,7 @@ describe('Step 2', () => {
 
     await pressButton(user, 'Next');
     expect(screen.queryByText('Hold to confirm')).toBeNull();
-    await pressButton(user, 'Use it anyway');
+    await pressButton(user, 'Use it');
 
     expect(getConfirmButton()).toBeOnTheScreen();
   });
