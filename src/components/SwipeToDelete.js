@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ACTION_WIDTH = 80;
+const ACTION_WIDTH = 64;
 
 /** In a `List`, give it the item's `key`, so that a recycled row does not stay open. */
 export function SwipeToDelete({ onDelete, label, children, ...swipeableProps }) {
