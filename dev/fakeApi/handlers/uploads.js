@@ -10,6 +10,8 @@ function getUploadSummary({ data, actor }) {
     failedCount: countInvoices('failed'),
     uploadedCount: countInvoices('uploaded'),
     oldestUnsentAt: unsentInvoices.map(({ issuedAt }) => issuedAt).sort()[0] ?? null,
+    settledCount: 0,
+    nextAttemptAt: null,
     sellerApproved: true,
   };
 }
