@@ -47,12 +47,13 @@ export default {
   listSeparator: ', ',
   updateStock: "Use the file's stock",
   updateStockHint_one:
-    'It differs for {{count, number}} existing product. Leave this off if you have sold since the file was made.',
+    '{{count, number}} product differs. Leave off if the file is older than your last sale.',
   updateStockHint_other:
-    'It differs for {{count, number}} existing products. Leave this off if you have sold since the file was made.',
+    '{{count, number}} products differ. Leave off if the file is older than your last sale.',
+  stockWarning_one: 'This replaces the stock of {{count, number}} product.',
+  stockWarning_other: 'This replaces the stock of {{count, number}} products.',
   noChanges: 'This file changes nothing',
   removePassword: 'This file is protected by a password. Save a copy without one, then try again.',
-  nothingToImport: 'Nothing to import',
   importCount_one: 'Import {{count, number}} product',
   importCount_other: 'Import {{count, number}} products',
   confirmTitle_one: 'Import {{count, number}} product?',

@@ -46,9 +46,9 @@ export default {
   updateStock: '以檔案的庫存為準',
   updateStockHint_other:
     '有 {{count, number}} 項現有商品的庫存與檔案不同。若檔案製作後還有銷售，請保持關閉。',
+  stockWarning_other: '將覆蓋 {{count, number}} 項商品的庫存。',
   noChanges: '這個檔案沒有任何變動',
   removePassword: '這個檔案有密碼保護。請另存一份沒有密碼的檔案後再試一次。',
-  nothingToImport: '沒有需要匯入的資料',
   importCount_other: '匯入 {{count, number}} 項商品',
   confirmTitle_other: '要匯入 {{count, number}} 項商品嗎？',
   summary: '新增 {{new, number}} 項、更新 {{changed, number}} 項、略過 {{refused, number}} 列',

@@ -80,12 +80,13 @@ export default {
   chain: {
     title: '其他商店',
     notSold: '未販售',
-    applyToAll: '同步修改所有商店',
+    applyToAll: '套用到所有商店',
     applyToAllHint: '只套用這次修改的欄位，成本與庫存仍由各店分開計算。',
     copyTitle: '複製到其他商店',
-    copyMessage: '對方沒有的商品會以庫存 0 新增；已有的商品保留原本的售價與庫存。',
+    copyHint: '讓分店擁有相同的商品',
+    copyMessage: '新商品的庫存從 0 開始；該店已有的商品，售價與庫存都不變。',
     copy: '複製商品',
-    copied_other: '已複製 {{count, number}} 項商品到{{storeName}}',
-    nothingToCopy: '{{storeName}}已經有全部的商品',
+    copied_other: '已複製 {{count, number}} 項商品到「{{storeName}}」',
+    nothingToCopy: '「{{storeName}}」已經有全部的商品',
   },
 };

@@ -33,6 +33,7 @@ export function CatalogMenu({ visible, onOpenSheet, onClose }) {
       hasOtherStores && {
         icon: 'copy-outline',
         label: t('products.chain.copyTitle'),
+        subtitle: t('products.chain.copyHint'),
         onPress: () => onOpenSheet('copy'),
       },
   ];

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useIsOwner } from '../../hooks/useActiveStore';
-import { useCategories, useProducts } from '../../hooks/useCatalog';
+import { useCatalogActions, useCategories, useProducts } from '../../hooks/useCatalog';
 import { CategoryMenu } from './CategoryMenu';
 import { ProductList } from './ProductList';
 import { ProductSearchBar } from './ProductSearchBar';
@@ -18,7 +18,12 @@ export function CategoryProductsScreen({ navigation, route }) {
   const productCount = useProducts({ categoryId }).length;
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const products = useProducts({ categoryId, searchText: deferredSearchText });
+  // A barcode finds its product in any category.
+  const barcodeProduct = useCatalogActions().findProductByBarcode(deferredSearchText);
+  const products = useProducts({
+    categoryId: barcodeProduct ? undefined : categoryId,
+    searchText: deferredSearchText,
+  });
   const [menuCategory, setMenuCategory] = useState(null);
 
   const menuAction = {

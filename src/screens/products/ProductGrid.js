@@ -1,14 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import {
-  createContext,
-  memo,
-  useCallback,
-  useContext,
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, memo, useContext, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from '../../components/Column';
@@ -18,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useCatalogActions, useCatalogQuery, useProducts } from '../../hooks/useCatalog';
 import { usePhotoPrefetch } from '../../hooks/useProductAppearance';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { spacing } from '../../styles/tokens';
 import { CategoryChips } from './CategoryChips';
 import { NoMatchingProducts } from './NoMatchingProducts';
@@ -135,14 +127,6 @@ function renderTile({ item }) {
 function ConnectedTile({ product }) {
   const { quantities, ...tileProps } = useContext(TileContext);
   return <ProductTile product={product} quantity={quantities[product.id] ?? 0} {...tileProps} />;
-}
-
-function useStableCallback(callback) {
-  const callbackRef = useRef(callback);
-  useLayoutEffect(() => {
-    callbackRef.current = callback;
-  });
-  return useCallback((...args) => callbackRef.current(...args), []);
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useProductImport } from '../../hooks/useProductFiles';
 import { useToast } from '../../hooks/useToast';
+import { ImportConfirmDialog } from './ImportConfirmDialog';
 import { ImportIntro } from './ImportIntro';
 import { ImportPreview } from './ImportPreview';
 import { ImportProgress } from './ImportProgress';
@@ -16,9 +16,7 @@ export function ProductImportScreen({ navigation }) {
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const productImport = useProductImport();
-  const { draft, uploadFraction, importMutation, chooseFile } = productImport;
-  const counts = draft?.preview.counts;
-  const productCount = counts ? counts.new + counts.changed : 0;
+  const { draft, uploadFraction, chooseFile } = productImport;
 
   function handleImported(importedCounts) {
     setIsConfirming(false);
@@ -41,50 +39,43 @@ export function ProductImportScreen({ navigation }) {
     return <ImportIntro error={error} onRetry={retryPreview} onChooseFile={chooseFile} />;
   }
 
-  const importButton = (
-    <Button
-      title={
-        productCount > 0
-          ? t('productFiles.importCount', { count: productCount })
-          : t('productFiles.nothingToImport')
-      }
-      disabled={productCount === 0}
-      onPress={() => setIsConfirming(true)}
-    />
-  );
+  const productCount = draft.preview.counts.new + draft.preview.counts.changed;
+  const footer =
+    productCount > 0 ? (
+      <Button
+        title={t('productFiles.importCount', { count: productCount })}
+        onPress={() => setIsConfirming(true)}
+      />
+    ) : (
+      <Button
+        variant="secondary"
+        title={t('productFiles.chooseAnotherFile')}
+        onPress={chooseFile}
+      />
+    );
+  const chooseAction = {
+    icon: 'folder-open-outline',
+    label: t('productFiles.chooseAnotherFile'),
+    onPress: chooseFile,
+  };
 
   return (
     <Screen
       title={t('productFiles.importTitle')}
       subtitle={draft.file.name}
-      actions={[
-        {
-          icon: 'folder-open-outline',
-          label: t('productFiles.chooseAnotherFile'),
-          onPress: chooseFile,
-        },
-      ]}
-      footer={importButton}
+      actions={productCount > 0 ? [chooseAction] : []}
+      footer={footer}
       scroll={false}
     >
       <ImportPreview draft={draft} onUpdateStockChange={productImport.setUpdateStock} />
-      <Dialog
-        visible={isConfirming}
-        icon="download-outline"
-        title={t('productFiles.confirmTitle', { count: productCount })}
-        message={t('productFiles.summary', counts)}
-        loading={importMutation.isPending}
-        error={importMutation.error}
-        onConfirm={() => importMutation.mutate(draft, { onSuccess: handleImported })}
-        onCancel={() => setIsConfirming(false)}
-      >
-        {importMutation.isPending && (
-          <ImportProgress
-            uploadFraction={uploadFraction}
-            serverStep={t('productFiles.saving', { count: productCount })}
-          />
-        )}
-      </Dialog>
+      {isConfirming && (
+        <ImportConfirmDialog
+          productImport={productImport}
+          productCount={productCount}
+          onImported={handleImported}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ export default {
     'This file holds too much data. Copy only the rows to import into a new file.',
   FILE_TOO_MANY_ROWS:
     'A file can have at most {{maxRowCount, number}} rows. Split it into smaller files.',
-  FILE_COLUMNS_MISSING: 'The header row is missing these columns: {{columns}}.',
+  FILE_COLUMNS_MISSING: 'Add these columns to the header row: {{columns}}.',
   FILE_COLUMN_REPEATED: 'The file has more than one "{{column}}" column. Keep only one.',
   FILE_QUOTE_UNCLOSED: 'Row {{rowNumber}} has a quotation mark (") without its pair.',
   FILE_PASSWORD_REQUIRED: 'This file is protected by a password.',
@@ -22,5 +22,5 @@ export default {
     'The spreadsheet damaged this code by turning it into a number. Format the column as Text and type it again.',
   CELL_CONVERTED_TO_DATE:
     'The spreadsheet damaged this code by turning it into a date. Format the column as Text and type it again.',
-  CELL_FORMULA_ERROR: 'This cell holds a formula error.',
+  CELL_FORMULA_ERROR: 'This formula has no result. Correct it, or type the value.',
 };

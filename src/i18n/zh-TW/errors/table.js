@@ -16,5 +16,5 @@ export default {
   CELL_SCIENTIFIC_NOTATION:
     '試算表把這個編號轉成科學記號，原本的數字已遺失。請將欄位格式設為「文字」後重新輸入。',
   CELL_CONVERTED_TO_DATE: '試算表把這個編號轉成了日期。請將欄位格式設為「文字」後重新輸入。',
-  CELL_FORMULA_ERROR: '這個儲存格的公式有錯誤。',
+  CELL_FORMULA_ERROR: '公式沒有算出結果，請修正公式或直接輸入內容。',
 };

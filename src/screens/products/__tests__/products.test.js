@@ -75,6 +75,17 @@ describe('product list', () => {
     expect(screen.queryByText('Tea')).toBeNull();
   });
 
+  test("a category's search finds another category's product by its barcode", async () => {
+    const fakeApi = createStockedApi();
+    const { id } = fakeApi.addCategory({ name: 'Snacks' });
+    fakeApi.addProduct({ name: 'Nougat', categoryId: id, barcode: '4710000000024' });
+    await openDrinks(fakeApi);
+
+    await enterText('Search name or barcode', '4710000000024');
+
+    expect(screen.getByText('Nougat')).toBeOnTheScreen();
+  });
+
   test('an unknown barcode leads to a new product with that barcode', async () => {
     const { user } = await openProducts();
 
