@@ -58,5 +58,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: THUMB_INSET,
   },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: theme.radius.card - THUMB_INSET },
-  selectedThumb: { backgroundColor: theme.colors.surface, boxShadow: theme.shadows.raised },
+  selectedThumb: { backgroundColor: theme.colors.selectedSegment, boxShadow: theme.shadows.raised },
 }));

@@ -25,6 +25,7 @@ export const lightPalette = {
     accent: '#2563EB',
     mutedBar: '#BFDBFE',
     cartBar: '#1F2937',
+    selectedSegment: '#FFFFFF',
   },
   tones: {
     info: { tint: '#EFF6FF', text: '#1D4ED8' },
@@ -57,6 +58,7 @@ export const darkPalette = {
     accent: '#60A5FA',
     mutedBar: '#1E3A8A',
     cartBar: '#374151',
+    selectedSegment: '#52525B',
   },
   tones: {
     info: { tint: '#172554', text: '#93C5FD' },
