@@ -3,12 +3,17 @@ import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
 
-// Longer figures overflow a card on a 320-point screen at the hero size.
-const MAX_HERO_LENGTH = 9;
+// The most characters that fit a card on a 320-point screen at each size.
+const FIGURE_SIZES = [
+  { maxLength: 9, variant: 'figureHero' },
+  { maxLength: 15, variant: 'figureDisplay' },
+  { maxLength: Infinity, variant: 'figure' },
+];
 
 /** A screen's one main amount. It is already large, so it ignores the system font scale. */
 export function HeroAmount({ amount, label, caption, align = 'left' }) {
   const figure = formatNumber(amount);
+  const { variant } = FIGURE_SIZES.find((size) => figure.length <= size.maxLength);
 
   return (
     <Column gap="none">
@@ -26,10 +31,7 @@ export function HeroAmount({ amount, label, caption, align = 'left' }) {
         <Text variant="figureLarge" color="textSecondary" allowFontScaling={false}>
           NT$
         </Text>
-        <Text
-          variant={figure.length > MAX_HERO_LENGTH ? 'figureDisplay' : 'figureHero'}
-          allowFontScaling={false}
-        >
+        <Text variant={variant} allowFontScaling={false}>
           {figure}
         </Text>
       </Row>
