@@ -12,11 +12,25 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useSession } from '../../hooks/useSession';
 import { AppIntroduction } from './AppIntroduction';
 
-export function SignInScreen() {
+// No account can accept such an invite, so the next attempt signs in without it.
+const UNUSABLE_INVITE_ERROR_CODES = ['INVITE_CODE_INVALID', 'INVITE_EXPIRED', 'INVITE_NOT_FOUND'];
+
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isExpired } = useSession();
+  const inviteCode = route.params?.code;
   const signIn = useGoogleSignIn();
+
+  function dropInvite() {
+    navigation.setParams({ code: undefined });
+  }
+
+  function startSignIn() {
+    signIn.mutate(inviteCode, {
+      onError: (error) => UNUSABLE_INVITE_ERROR_CODES.includes(error.code) && dropInvite(),
+    });
+  }
 
   return (
     <View style={styles.screen(insets.top, insets.bottom)}>
@@ -25,12 +39,19 @@ export function SignInScreen() {
       </ScrollView>
       <Column gap="sm" style={styles.actions}>
         {isExpired && signIn.isIdle && <Banner message={t('auth.sessionExpired')} />}
-        <ErrorBanner error={signIn.error} onRetry={signIn.mutate} />
+        {Boolean(inviteCode) && (
+          <Banner
+            icon="mail-open-outline"
+            message={t('auth.pendingInvite')}
+            action={{ label: t('auth.skipInvite'), onPress: dropInvite }}
+          />
+        )}
+        <ErrorBanner error={signIn.error} onRetry={startSignIn} />
         <Button
           icon="logo-google"
           title={t('auth.continueWithGoogle')}
           loading={signIn.isPending}
-          onPress={() => signIn.mutate()}
+          onPress={startSignIn}
         />
         <LanguageButton />
       </Column>

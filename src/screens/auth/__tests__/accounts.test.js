@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import { advanceTime, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 
@@ -49,6 +50,73 @@ describe('Sign-in', () => {
       screen.getByText('Please sign in again. Your issued invoices are safe.'),
     ).toBeOnTheScreen();
   });
+});
+
+describe('an invite link', () => {
+  const INVITE_CODE = '3F9A07C2B41D88E05A6C';
+
+  async function openInviteLink({ signedIn }) {
+    Linking.getInitialURL.mockResolvedValueOnce(`palmtill://join?code=${INVITE_CODE}`);
+    return renderApp({ signedIn, services: { googleSignIn } });
+  }
+
+  function listSentCodes(fakeApi) {
+    return fakeApi.getRequests('POST /auth/google').map(({ body }) => body.inviteCode);
+  }
+
+  test('opens Join a store with its code for a signed-in user', async () => {
+    await openInviteLink({ signedIn: true });
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue(INVITE_CODE);
+  });
+
+  test('reaches a Sign-in screen that is already open', async () => {
+    await renderApp({ signedIn: false });
+    const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+
+    act(() => handleUrl({ url: `palmtill://join?code=${INVITE_CODE}` }));
+
+    expect(screen.getByText('Sign in to accept your invite.')).toBeOnTheScreen();
+  });
+
+  test('keeps its code after a sign-in with another Google account', async () => {
+    const { fakeApi, user } = await openInviteLink({ signedIn: false });
+    fakeApi.refuse('POST /auth/google', { status: 403, code: 'INVITE_EMAIL_MISMATCH' });
+    await pressButton(user, 'Continue with Google');
+
+    await pressButton(user, 'Retry');
+
+    expect(listSentCodes(fakeApi)).toEqual([INVITE_CODE, INVITE_CODE]);
+  });
+
+  test('does not prevent the next sign-in once it has expired', async () => {
+    const { fakeApi, user } = await openInviteLink({ signedIn: false });
+    fakeApi.refuse('POST /auth/google', { status: 410, code: 'INVITE_EXPIRED' });
+    await pressButton(user, 'Continue with Google');
+
+    await pressButton(user, 'Retry');
+
+    expect(listSentCodes(fakeApi)).toEqual([INVITE_CODE, undefined]);
+  });
+
+  test('can be skipped', async () => {
+    const { fakeApi, user } = await openInviteLink({ signedIn: false });
+    await pressButton(user, 'Skip');
+
+    await pressButton(user, 'Continue with Google');
+
+    expect(listSentCodes(fakeApi)).toEqual([undefined]);
+  });
+});
+
+test('a removed cashier is told why Store Setup shows', async () => {
+  const { fakeApi } = await renderApp({ fakeApi: createFakeApi({ role: 'cashier' }) });
+  fakeApi.respond('GET /stores', []);
+
+  await advanceTime(60_500);
+
+  expect(screen.getByRole('heading', { name: 'Store Setup' })).toBeOnTheScreen();
+  expect(screen.getByText('You were removed from a store')).toBeOnTheScreen();
 });
 
 describe('Store Setup', () => {
