@@ -1,7 +1,7 @@
 export default {
   tagline: 'Your whole shop, in one phone.',
   features: {
-    scan: { title: 'Scan and sell', detail: 'The camera is your barcode scanner' },
+    scan: { title: 'Scan and sell', detail: 'Your camera reads barcodes' },
     invoice: { title: 'Issue e-invoices', detail: 'Even when the network is down' },
     stock: { title: 'Know your stock', detail: 'In one store or in ten' },
   },

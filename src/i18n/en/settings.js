@@ -9,7 +9,7 @@ export default {
   lowStockThreshold: 'Low-stock threshold',
   lowStockSummary: '{{threshold}} or fewer left',
   lowStockLabel: 'Quantity',
-  lowStockHint: 'A product is marked Low when this many or fewer are left.',
+  lowStockHint: 'Stock at or below this is marked Low.',
   staffSummary: 'Invite and remove cashiers',
   cashierCanVoid: 'Cashiers can void',
   cashierCanVoidHint: "Today's invoices only",

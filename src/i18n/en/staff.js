@@ -12,7 +12,7 @@ export default {
   invites: 'Invites',
   invite: 'Invite a cashier',
   email: 'Google account email',
-  emailHint: 'Valid for this account, for {{dayCount}} days',
+  emailHint: 'They have {{dayCount}} days to accept.',
   sendInvite: 'Send invite',
   inviteSent: 'Invite sent',
   sendFailed: "The email couldn't be sent.",

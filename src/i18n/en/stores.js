@@ -5,8 +5,8 @@ export default {
   name: 'Store name',
   nameHint: 'Printed at the top of your invoices',
   taxId: 'Business tax ID',
-  taxIdHint: 'The 8 digits on your business registration',
-  taxIdLockedHint: 'Locked, because the store has invoice numbers',
+  taxIdHint: '8 digits, as on your registration',
+  taxIdLockedHint: 'Locked once you add numbers',
   taxType: 'Tax type',
   taxTypes: {
     taxable: { label: 'Taxable 5%', hint: 'For most shops. Prices include tax.' },
@@ -56,5 +56,5 @@ export default {
   joinMessage: 'An invite works only for the Google account that it was sent to.',
   joinConfirm: 'Join store',
   inviteCode: 'Invite code',
-  inviteCodeHint: "Paste the email's code or link",
+  inviteCodeHint: 'Paste the code or link from the email',
 };

@@ -12,7 +12,7 @@ export default {
   signOutTitle: '要登出嗎？',
   signOutMessage: '本機的購物車與暫存單將被清除。',
   signOutStockDrafts: '本機尚未完成的進貨、盤點或調撥將被刪除。',
-  signOutOffline: '目前離線中，需要網路才能再次登入。',
+  signOutOffline: '目前離線，再次登入需要網路。',
   unsentTitle_other: '還有 {{count}} 張發票尚未同步',
   unsentMessage_other: '發票會保留在本機，待該店人員登入後同步。',
 };

@@ -7,7 +7,7 @@ export default {
   cashierRights: '收銀員可以結帳、查詢與列印發票，但看不到成本、報表與設定。',
   remove: '移除',
   removeTitle: '要移除「{{name}}」嗎？',
-  removeMessage: '對方將立即無法使用這家商店，已開立的發票會保留。',
+  removeMessage: '移除後，對方會立即無法使用這家商店，已開立的發票則會保留。',
   invites: '邀請中',
   invite: '邀請收銀員',
   email: 'Google 帳號電子郵件',

@@ -9,7 +9,7 @@ export default {
   ALREADY_A_MEMBER: '對方已經加入這家商店。',
   ALREADY_INVITED: '已邀請過這個信箱，可以在清單中重新寄送。',
   INVITE_CODE_INVALID: '請輸入邀請信中的 20 碼邀請碼',
-  INVITE_NOT_FOUND: '邀請無效，可能已使用、取消或重寄。',
+  INVITE_NOT_FOUND: '這則邀請已失效，可能已被使用或取消，或已重新寄送。',
   INVITE_EXPIRED: '邀請已過期，請店主重新寄送。',
   INVITE_EMAIL_MISMATCH: '這是寄給其他 Google 帳號的邀請，請改用收到邀請的帳號登入。',
   OWNER_NOT_REMOVABLE: '無法移除店主。',
