@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row } from '../../src/components/Row';
 import { Text } from '../../src/components/Text';
 import { Touchable } from '../../src/components/Touchable';
+import { useStableCallback } from '../../src/hooks/useStableCallback';
 import { SCAN_DEBOUNCE_MS } from '../../src/screens/scanner/scanDebouncer';
 import { useSampleCodes } from './useSampleCodes';
 
@@ -12,71 +13,89 @@ const FRAME_INTERVAL_MS = 50;
 /** Reports a chosen code in two consecutive frames, as a camera would, and then removes it. */
 function useCodeInView(onDetect) {
   const [codeInView, setCodeInView] = useState(null);
-  const reportFrame = useEffectEvent(onDetect);
 
   useEffect(() => {
     if (codeInView === null) {
       return undefined;
     }
-    reportFrame(codeInView);
+    onDetect(codeInView);
     let timer = setTimeout(() => {
-      reportFrame(codeInView);
+      onDetect(codeInView);
       timer = setTimeout(() => setCodeInView(null), SCAN_DEBOUNCE_MS);
     }, FRAME_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [codeInView]);
+  }, [codeInView, onDetect]);
 
   return [codeInView, setCodeInView];
 }
 
 export function FakeCameraPreview({ isTorchOn, onDetect, children }) {
-  const { productCodes, otherCodes } = useSampleCodes();
-  const [codeInView, showCode] = useCodeInView(onDetect);
-  const [typedCode, setTypedCode] = useState('');
-
-  function renderCodeButton({ label, text }) {
-    const isInView = text === codeInView;
-    return (
-      <Touchable
-        key={label}
-        disabled={!text || isInView}
-        onPress={() => showCode(text)}
-        style={styles.button(isInView)}
-      >
-        <Text variant="captionStrong" color="onSolid">
-          {label}
-        </Text>
-      </Touchable>
-    );
-  }
+  const reportDetection = useStableCallback(onDetect);
 
   return (
     <View style={styles.preview(isTorchOn)}>
       {children}
-      {[productCodes, otherCodes].map((codes, rowIndex) => (
-        <ScrollView
-          key={rowIndex}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.scrollView}
-        >
-          <Row gap="xs" style={styles.row}>
-            {codes.map(renderCodeButton)}
-          </Row>
-        </ScrollView>
-      ))}
-      <Row gap="xs" style={styles.row}>
-        <TextInput
-          aria-label="Code in front of the camera"
-          placeholder="Fake camera: any other code"
-          value={typedCode}
-          onChangeText={setTypedCode}
-          onSubmitEditing={() => showCode(typedCode || null)}
-          style={styles.input}
-        />
-        {renderCodeButton({ label: 'Show to camera', text: typedCode })}
-      </Row>
+      <CodeControls onDetect={reportDetection} />
     </View>
+  );
+}
+
+// Memoized, so that the benchmark times the scanner and not these controls.
+const CodeControls = memo(function CodeControls({ onDetect }) {
+  const { productCodes, otherCodes } = useSampleCodes();
+
+  return (
+    <>
+      <CodeRow codes={productCodes} onDetect={onDetect} />
+      <CodeRow codes={otherCodes} onDetect={onDetect} />
+      <TypedCodeRow onDetect={onDetect} />
+    </>
+  );
+});
+
+function CodeRow({ codes, onDetect }) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      <Row gap="xs" style={styles.row}>
+        {codes.map((code) => (
+          <CodeButton key={code.text} {...code} onDetect={onDetect} />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+function TypedCodeRow({ onDetect }) {
+  const [text, setText] = useState('');
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      <TextInput
+        aria-label="Code in front of the camera"
+        placeholder="Fake camera: any code"
+        value={text}
+        onChangeText={setText}
+        style={styles.input}
+      />
+      <CodeButton label="Show to camera" text={text} onDetect={onDetect} />
+    </Row>
+  );
+}
+
+function CodeButton({ label, text, onDetect }) {
+  const [codeInView, showCode] = useCodeInView(onDetect);
+  const isInView = text === codeInView;
+
+  return (
+    <Touchable
+      disabled={!text || isInView}
+      onPress={() => showCode(text)}
+      style={styles.button(isInView)}
+    >
+      <Text variant="captionStrong" color="onSolid">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
