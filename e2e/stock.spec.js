@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { createApiClient } from './support/api';
 import { getButton, getField, getText, openMenuEntry, scanCode, signIn } from './support/app';
 import { addNumberRange, createTea, fetchStock, TEA_BARCODE } from './support/arrange';
 import { sellTea } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { addBranchStore } from './support/products';
 
 async function openStockEntry(page, name) {
   await openMenuEntry(page, /^Stock/);
@@ -91,13 +91,7 @@ test('a count that is resumed after a restart keeps the sale made meanwhile', as
 
 test('a transfer of 2 that arrives 1 short leaves stock 8 and 1', async ({ page, owner }) => {
   const tea = await createTea(owner.api);
-  const branch = await owner.api.post('/stores', {
-    id: randomUUID(),
-    name: 'Banqiao',
-    taxId: '12345675',
-    taxType: 'taxable',
-    printerType: 'none',
-  });
+  const branch = await addBranchStore(owner, 'Banqiao');
   const branchApi = createApiClient({ token: owner.token, storeId: branch.id });
   await signIn(page, owner.account);
   await openStockEntry(page, 'Transfers');

@@ -3,21 +3,18 @@ import { List } from './List';
 import { QueryState } from './QueryState';
 import { Spinner } from './Spinner';
 
-/** The list and the loading and error states of a `useStorePagedQuery` result. */
-export function PagedList({ query, ...listProps }) {
+/** Lists a `useStorePagedQuery` result. `header` stays visible while it loads or fails. */
+export function PagedList({ query, empty, ...listProps }) {
   return (
-    <QueryState query={query}>
-      {(items) => (
-        <List
-          data={items}
-          keyExtractor={(item) => String(item.id)}
-          onRefresh={query.refetch}
-          onEndReached={query.loadMore}
-          footer={query.hasNextPage && <NextPageStatus query={query} />}
-          {...listProps}
-        />
-      )}
-    </QueryState>
+    <List
+      data={query.data ?? []}
+      keyExtractor={(item) => String(item.id)}
+      onRefresh={query.refetch}
+      onEndReached={query.loadMore}
+      empty={<QueryState query={query}>{() => empty}</QueryState>}
+      footer={query.hasNextPage && <NextPageStatus query={query} />}
+      {...listProps}
+    />
   );
 }
 

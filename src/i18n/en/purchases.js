@@ -15,7 +15,7 @@ export default {
   },
   correction: {
     title: 'Correct purchase',
-    post: 'Save correction',
+    post: 'Save',
     confirmTitle_one: 'Correct the purchase to {{count, number}} item?',
     confirmTitle_other: 'Correct the purchase to {{count, number}} items?',
     confirmMessage: 'This replaces the original. Products counted since then keep their stock.',
@@ -26,7 +26,6 @@ export default {
   replaced: 'Replaced',
   received: 'Received',
   reversed: 'Reversed',
-  reversedAt: 'Reversed {{time}}',
   reverse: 'Reverse',
   reverseTitle: 'Reverse purchase #{{number}}?',
   reverseMessage_one:

@@ -24,7 +24,6 @@ export default {
   replaced: '已更正',
   received: '已入庫',
   reversed: '已沖銷',
-  reversedAt: '沖銷於 {{time}}',
   reverse: '沖銷',
   reverseTitle: '要沖銷進貨單 #{{number}} 嗎？',
   reverseMessage_other:

@@ -6,7 +6,6 @@ import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useFormat } from '../../hooks/useFormat';
 import { usePurchase, useReversePurchase } from '../../hooks/usePurchases';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { DocumentCard } from '../stock/DocumentCard';
@@ -59,7 +58,6 @@ export function PurchaseDetailScreen({ route }) {
 
 function PurchaseLines({ purchase, onRefresh }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
 
   return (
     <List
@@ -67,17 +65,17 @@ function PurchaseLines({ purchase, onRefresh }) {
       keyExtractor={(line) => line.productId}
       onRefresh={onRefresh}
       header={
-        <DocumentCard document={purchase} badge={<PurchaseStatusBadge purchase={purchase} />}>
+        <DocumentCard
+          document={purchase}
+          closedLabel={t('purchases.reversed')}
+          closedAt={purchase.reversedAt}
+          badge={<PurchaseStatusBadge purchase={purchase} />}
+        >
           <HeroAmount
             label={purchase.supplierName}
             amount={purchase.total}
             caption={t('stock.itemCount', { count: sumStockLines(purchase.lines).qty })}
           />
-          {purchase.reversedAt !== null && (
-            <Text variant="small" color="textSecondary">
-              {t('purchases.reversedAt', { time: formatDateTime(purchase.reversedAt) })}
-            </Text>
-          )}
         </DocumentCard>
       }
       renderItem={({ item: line }) => (

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { ListCard } from '../../components/ListCard';
+import { ChoiceList, toChoiceOption } from '../../components/ChoiceList';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { useSuppliers } from '../../hooks/useSuppliers';
@@ -17,7 +16,7 @@ export function SupplierRow({ supplierId, onChange }) {
   const supplier = suppliersQuery.data?.find(({ id }) => id === supplierId);
   const closeSheet = () => setOpenSheet(null);
 
-  function selectSupplier({ id }) {
+  function selectSupplier(id) {
     onChange(id);
     closeSheet();
   }
@@ -45,20 +44,20 @@ export function SupplierRow({ supplierId, onChange }) {
       >
         <QueryState query={suppliersQuery}>
           {(suppliers) => (
-            <ListCard>
-              {[{ id: null, name: t('suppliers.none') }, ...suppliers].map((option) => (
-                <ChoiceRow
-                  key={option.id ?? 'none'}
-                  title={option.name}
-                  selected={option.id === supplierId}
-                  onPress={() => selectSupplier(option)}
-                />
-              ))}
-            </ListCard>
+            <ChoiceList
+              options={[
+                { value: null, label: t('suppliers.none') },
+                ...suppliers.map(toChoiceOption),
+              ]}
+              value={supplierId}
+              onChange={selectSupplier}
+            />
           )}
         </QueryState>
       </BottomSheet>
-      {openSheet === 'form' && <SupplierSheet onSaved={selectSupplier} onClose={closeSheet} />}
+      {openSheet === 'form' && (
+        <SupplierSheet onSaved={({ id }) => selectSupplier(id)} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -29,7 +29,7 @@ function StockAdjustment({ product, onClose }) {
   const { stock } = useProduct(product.id) ?? product;
   const [id] = useState(random.createId);
   const [change, setChange] = useState(null);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(stockAdjustmentSchema),
     defaultValues: { delta: '', note: '' },
   });
@@ -48,6 +48,7 @@ function StockAdjustment({ product, onClose }) {
     <BottomSheet
       visible
       title={t('stock.adjust')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <Button title={t('common.next')} onPress={handleSubmit((values) => setChange(values))} />

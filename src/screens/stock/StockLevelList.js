@@ -4,49 +4,53 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { List } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
 import { useActiveStore } from '../../hooks/useActiveStore';
 import { useProducts } from '../../hooks/useCatalog';
-import { formatNumber } from '../../utils/formatNumber';
 import { NoMatchingProducts } from '../products/NoMatchingProducts';
-import { ProductAvatar } from '../products/ProductAvatar';
+import { ProductRow } from '../products/ProductRow';
 import { ProductSearchBar } from '../products/ProductSearchBar';
-import { StockBadge } from '../products/StockBadge';
 import { usePagedList } from '../products/usePagedList';
 import { describeCost } from './describeCost';
+import { StockAdjustDialog } from './StockAdjustDialog';
 
 /** The tracked products, opening on those to restock. A search hides `children`, above them. */
 export function StockLevelList({ onRefresh, onPressProduct, children }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedFilter, setSelectedFilter] = useState(null);
+  const [adjustedProduct, setAdjustedProduct] = useState(null);
   const productsByFilter = useProductsByFilter(searchText);
-  const hasLowStock = searchText === '' && productsByFilter.restock.length > 0;
-  const filter = selectedFilter ?? (hasLowStock ? 'restock' : 'all');
-  const { data, onEndReached } = usePagedList(productsByFilter[filter], `${filter} ${searchText}`);
+  const defaultFilter = productsByFilter.restock.length > 0 ? 'restock' : 'all';
+  const filter = searchText ? 'all' : (selectedFilter ?? defaultFilter);
+  const listProps = usePagedList(productsByFilter[filter], searchText);
 
   return (
     <>
       <ProductSearchBar value={searchText} onChangeText={setSearchText} />
       <List
-        data={data}
-        onEndReached={onEndReached}
+        {...listProps}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => (
-          <StockLevelRow product={item} onPress={() => onPressProduct(item)} />
+          <ProductRow
+            product={item}
+            caption={describeCost(t, item)}
+            onAdjustStock={() => setAdjustedProduct(item)}
+            onPress={() => onPressProduct(item)}
+          />
         )}
         onRefresh={onRefresh}
         header={
-          <>
-            {searchText === '' && children}
-            <FilterChips
-              itemsByFilter={productsByFilter}
-              getLabel={(value) => t(`stock.filters.${value}`)}
-              value={filter}
-              onChange={setSelectedFilter}
-            />
-          </>
+          searchText === '' && (
+            <>
+              {children}
+              <FilterChips
+                itemsByFilter={productsByFilter}
+                getLabel={(value) => t(`stock.filters.${value}`)}
+                value={filter}
+                onChange={setSelectedFilter}
+              />
+            </>
+          )
         }
         empty={
           searchText ? (
@@ -56,6 +60,7 @@ export function StockLevelList({ onRefresh, onPressProduct, children }) {
           )
         }
       />
+      <StockAdjustDialog product={adjustedProduct} onClose={() => setAdjustedProduct(null)} />
     </>
   );
 }
@@ -70,23 +75,4 @@ function useProductsByFilter(searchText) {
       .sort((left, right) => left.stock - right.stock);
     return { restock, out: restock.filter(isOutOfStock), all };
   }, [products, lowStockThreshold]);
-}
-
-function StockLevelRow({ product, onPress }) {
-  const { t } = useTranslation();
-
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={describeCost(t, product)}
-      leading={<ProductAvatar product={product} />}
-      trailing={
-        <>
-          <StockBadge product={product} />
-          <Text variant="figure">{formatNumber(product.stock)}</Text>
-        </>
-      }
-      onPress={onPress}
-    />
-  );
 }

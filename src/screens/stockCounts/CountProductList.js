@@ -29,14 +29,13 @@ export function CountProductList({ draft, onPressProduct }) {
   const listedProducts = searchText
     ? matchingProducts.filter((product) => product.trackStock)
     : productsByFilter[filter];
-  const { data, onEndReached } = usePagedList(listedProducts, `${filter} ${searchText}`);
+  const listProps = usePagedList(listedProducts, searchText);
 
   return (
     <>
       <ProductSearchBar value={searchText} onChangeText={setSearchText} />
       <List
-        data={data}
-        onEndReached={onEndReached}
+        {...listProps}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => (
           <CountProductRow
@@ -46,22 +45,20 @@ export function CountProductList({ draft, onPressProduct }) {
           />
         )}
         header={
-          <>
-            {searchText === '' && (
-              <>
-                <CountProgress
-                  countedCount={draft.lines.length}
-                  uncountedCount={productsByFilter.uncounted.length}
-                />
-                <FilterChips
-                  itemsByFilter={productsByFilter}
-                  getLabel={(value) => t(`stockCounts.filters.${value}`)}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </>
-            )}
-          </>
+          searchText === '' && (
+            <>
+              <CountProgress
+                countedCount={draft.lines.length}
+                uncountedCount={productsByFilter.uncounted.length}
+              />
+              <FilterChips
+                itemsByFilter={productsByFilter}
+                getLabel={(value) => t(`stockCounts.filters.${value}`)}
+                value={filter}
+                onChange={setFilter}
+              />
+            </>
+          )
         }
         empty={
           searchText ? (

@@ -9,7 +9,6 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useActiveStoreId } from '../../hooks/useActiveStore';
-import { useFormat } from '../../hooks/useFormat';
 import { useStockTransfer } from '../../hooks/useStockTransfers';
 import { describeCost } from '../stock/describeCost';
 import { DocumentCard } from '../stock/DocumentCard';
@@ -70,11 +69,15 @@ export function StockTransferDetailScreen({ navigation, route }) {
 
 function TransferCard({ transfer }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
   const { qty, cost } = sumStockLines(transfer.lines);
 
   return (
-    <DocumentCard document={transfer} badge={<TransferStatusBadge status={transfer.status} />}>
+    <DocumentCard
+      document={transfer}
+      closedLabel={t(`stockTransfers.statuses.${transfer.status}`)}
+      closedAt={transfer.closedAt}
+      badge={<TransferStatusBadge status={transfer.status} />}
+    >
       <Column gap="none">
         <Text color="textSecondary">
           {t('stockTransfers.from', { store: transfer.sourceStoreName })}
@@ -85,11 +88,6 @@ function TransferCard({ transfer }) {
         <Text variant="small" color="textSecondary">
           {t('stock.itemCount', { count: qty })} · {describeCost(t, { cost: cost || null })}
         </Text>
-        {transfer.closedAt !== null && (
-          <Text variant="small" color="textSecondary">
-            {t(`stockTransfers.statuses.${transfer.status}`)} {formatDateTime(transfer.closedAt)}
-          </Text>
-        )}
       </Column>
     </DocumentCard>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceList, toChoiceOption } from '../../components/ChoiceList';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useActiveStore } from '../../hooks/useActiveStore';
@@ -29,6 +29,11 @@ export function StockTransferFormScreen({ navigation }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { qty } = sumStockLines(draft.lines);
   const overdrawnCount = draft.lines.filter((line) => line.qty > line.product.stock).length;
+
+  function chooseDestination(destinationStoreId) {
+    draft.setFields({ destinationStoreId });
+    setIsChoosing(false);
+  }
 
   const header = (
     <ListCard>
@@ -65,13 +70,17 @@ export function StockTransferFormScreen({ navigation }) {
       footer={footer}
     >
       <DraftLineList draft={draft} header={header} />
-      <DestinationSheet
+      <BottomSheet
         visible={isChoosing}
-        stores={stores}
-        selectedStore={destination}
-        onChoose={(destinationStoreId) => draft.setFields({ destinationStoreId })}
+        title={t('stockTransfers.chooseDestination')}
         onClose={() => setIsChoosing(false)}
-      />
+      >
+        <ChoiceList
+          options={stores.map(toChoiceOption)}
+          value={destination?.id}
+          onChange={chooseDestination}
+        />
+      </BottomSheet>
       <PostingDialog
         visible={isConfirming}
         icon="swap-horizontal-outline"
@@ -90,29 +99,5 @@ export function StockTransferFormScreen({ navigation }) {
         )}
       </PostingDialog>
     </DraftScreen>
-  );
-}
-
-function DestinationSheet({ visible, stores, selectedStore, onChoose, onClose }) {
-  const { t } = useTranslation();
-
-  function chooseStore(store) {
-    onChoose(store.id);
-    onClose();
-  }
-
-  return (
-    <BottomSheet visible={visible} title={t('stockTransfers.chooseDestination')} onClose={onClose}>
-      <ListCard>
-        {stores.map((store) => (
-          <ChoiceRow
-            key={store.id}
-            title={store.name}
-            selected={store === selectedStore}
-            onPress={() => chooseStore(store)}
-          />
-        ))}
-      </ListCard>
-    </BottomSheet>
   );
 }

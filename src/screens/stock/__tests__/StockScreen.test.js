@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import {
+  advanceTime,
   openMenuEntry,
   pressButton,
   renderApp,
@@ -9,11 +10,20 @@ import {
 } from '../../../../dev/testing/renderApp';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
+const DOCUMENT = {
+  id: '00000000-0000-4000-8000-000000000001',
+  number: 1,
+  postedAt: '2027-01-08T05:00:00Z',
+  userName: 'Mei',
+  lineCount: 1,
+  note: null,
+};
 
-async function openStock(productOverrides) {
+async function openStock(productOverrides, { hasBranch = false } = {}) {
   const fakeApi = createFakeApi();
   const tea = fakeApi.addProduct({ cost: 20, ...productOverrides });
-  fakeApi.respond('GET /stock-moves', EMPTY_PAGE);
+  if (hasBranch) fakeApi.addStore();
+  fakeApi.respond('GET /stock-transfers', EMPTY_PAGE);
   fakeApi.respond('GET /stock-counts', EMPTY_PAGE);
   fakeApi.respond('GET /suppliers', []);
   const app = await renderApp({ fakeApi });
@@ -29,6 +39,12 @@ async function openTeaPurchase({ unitCost = 25 } = {}) {
   return app;
 }
 
+/** Makes `document` the only item of the resource at `path`. */
+function respondWithDocument(fakeApi, path, document) {
+  fakeApi.respond(`GET ${path}`, { items: [document], nextCursor: null });
+  fakeApi.respond(`GET ${path}/{id}`, document);
+}
+
 async function pressButtons(user, names) {
   for (const name of names) await pressButton(user, name);
 }
@@ -40,7 +56,7 @@ function fillField(label, text) {
 describe('stock adjustment', () => {
   test('Remove makes an unsigned quantity negative', async () => {
     const { user } = await openStock();
-    await pressButtons(user, [/Tea/, 'Adjust stock']);
+    await pressButton(user, /^Adjust stock of Tea/);
 
     await user.press(screen.getByRole('radio', { name: '− Remove' }));
     fillField('Change', '3');
@@ -51,7 +67,7 @@ describe('stock adjustment', () => {
 
   test('a change of 0 shows its error beside the field', async () => {
     const { user } = await openStock();
-    await pressButtons(user, [/Tea/, 'Adjust stock']);
+    await pressButton(user, /^Adjust stock of Tea/);
 
     fillField('Change', '0');
     await pressButton(user, 'Next');
@@ -62,7 +78,7 @@ describe('stock adjustment', () => {
   test('confirming again after a lost response repeats the same request', async () => {
     const { user, fakeApi } = await openStock();
     fakeApi.dropResponse('POST /stock-moves', { times: 1 });
-    await pressButtons(user, [/Tea/, 'Adjust stock']);
+    await pressButton(user, /^Adjust stock of Tea/);
     fillField('Change', '-3');
     await pressButtons(user, ['Damaged', 'Next', 'Confirm']);
 
@@ -94,11 +110,32 @@ describe('purchase draft', () => {
     fakeApi.refuse('POST /purchases', { status: 409, code: 'STOCK_DOCUMENT_ALREADY_POSTED' });
     await pressButtons(user, [/^Receive/, 'Confirm', 'Close']);
 
-    await pressButtons(user, [/^Save correction/, 'Confirm']);
+    await pressButtons(user, [/^Save/, 'Confirm']);
 
     const [original, correction] = fakeApi.getRequests('POST /purchases').map(({ body }) => body);
     expect(correction.replacedPurchaseId).toBe(original.id);
     expect(correction.id).not.toBe(original.id);
+  });
+
+  test('Correct posts the same lines as the replacement of a purchase', async () => {
+    const { user, fakeApi, tea } = await openStock();
+    const purchase = {
+      ...DOCUMENT,
+      supplierId: null,
+      supplierName: null,
+      total: 400,
+      reversedAt: null,
+      isReplaced: false,
+      lines: [{ productId: tea.id, name: 'Tea', qty: 10, unitCost: 40 }],
+    };
+    respondWithDocument(fakeApi, '/purchases', purchase);
+    fakeApi.respond('POST /purchases', purchase);
+
+    await pressButtons(user, ['Purchases', /#1/, 'Correct', /^Save/, 'Confirm']);
+
+    expect(fakeApi.getRequests('POST /purchases')).toMatchObject([
+      { body: { replacedPurchaseId: purchase.id, lines: [{ qty: 10, unitCost: 40 }] } },
+    ]);
   });
 
   test('a line without a cost asks for it instead of confirming', async () => {
@@ -127,4 +164,29 @@ test('a typed count of 0 marks the product as counted', async () => {
   await pressButton(user, 'Save');
 
   expect(screen.getByText('1 of 1 counted')).toBeOnTheScreen();
+});
+
+test('cancelling a transfer tells the server that its goods came back', async () => {
+  const { user, fakeApi } = await openStock({}, { hasBranch: true });
+  const transfer = {
+    ...DOCUMENT,
+    status: 'inTransit',
+    closedAt: null,
+    sourceStoreId: fakeApi.store.id,
+    sourceStoreName: 'Main',
+    destinationStoreId: fakeApi.data.stores[1].id,
+    destinationStoreName: 'Branch',
+    lines: [],
+  };
+  respondWithDocument(fakeApi, '/stock-transfers', transfer);
+  fakeApi.respond('POST /stock-transfers/{id}/cancel', transfer);
+  await pressButtons(user, ['Transfers', /#1/, 'Cancel transfer']);
+
+  await user.press(screen.getByRole('radio', { name: 'Came back' }));
+  await user.press(screen.getAllByRole('button', { name: 'Cancel transfer' })[0]);
+  await advanceTime();
+
+  expect(fakeApi.getRequests('POST /stock-transfers/{id}/cancel')).toMatchObject([
+    { body: { isReturned: true } },
+  ]);
 });
