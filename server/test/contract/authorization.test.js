@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createClient } from '../factories/accounts.js';
 import { setUpContractServer } from './contractServer.js';
 import { OPERATIONS } from './operations.js';
@@ -31,10 +31,9 @@ function getClientsByCaller({ client, fixture, otherFixture }) {
   };
 }
 
-async function getRefusalsByCaller(operation, request) {
+function getRefusalsByCaller(responsesByCaller) {
   const refusals = {};
-  for (const [caller, client] of Object.entries(getClientsByCaller(server))) {
-    const { response } = await server.tryRequest(client, operation, request);
+  for (const [caller, response] of Object.entries(responsesByCaller)) {
     const { code } = response.body ?? {};
     if (ACCESS_ERROR_CODES.includes(code) || response.serverError) refusals[caller] = code;
   }
@@ -42,27 +41,27 @@ async function getRefusalsByCaller(operation, request) {
 }
 
 describe.each(OPERATIONS)('$operationId', (operation) => {
-  test('refuses exactly the callers below its access level', async () => {
-    const { access, request } = getExpectation(operation, server.fixture);
+  const responsesByCaller = {};
 
-    const refusals = await getRefusalsByCaller(operation, request);
-
-    expect(refusals).toEqual(EXPECTED_REFUSALS_BY_ACCESS[access]);
+  beforeAll(async () => {
+    const { request } = getExpectation(operation, server.fixture);
+    for (const [caller, client] of Object.entries(getClientsByCaller(server))) {
+      const { response } = await server.tryRequest(client, operation, request);
+      responsesByCaller[caller] = response;
+    }
   });
 
-  test('succeeds for the owner', async () => {
-    const { request } = getExpectation(operation, server.fixture);
+  test('refuses exactly the callers below its access level', () => {
+    const { access } = getExpectation(operation, server.fixture);
 
-    const { response } = await server.tryRequest(server.fixture.owner.client, operation, request);
-
-    expect(response.ok, response.text).toBe(true);
+    expect(getRefusalsByCaller(responsesByCaller)).toEqual(EXPECTED_REFUSALS_BY_ACCESS[access]);
   });
 
-  test('gives a cashier no cost or profit', async () => {
-    const { request } = getExpectation(operation, server.fixture);
+  test('succeeds for the owner', () => {
+    expect(responsesByCaller.owner.ok, responsesByCaller.owner.text).toBe(true);
+  });
 
-    const { response } = await server.tryRequest(server.fixture.cashier.client, operation, request);
-
-    expect(response.text ?? '').not.toMatch(/"\w*(cost|profit)\w*":/i);
+  test('gives a cashier no cost or profit', () => {
+    expect(responsesByCaller.cashier.text ?? '').not.toMatch(/"\w*(cost|profit)\w*":/i);
   });
 });

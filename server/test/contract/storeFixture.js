@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildIdentity, signIdToken } from '../../dev/fakeGoogle.js';
+import { queryRow } from '../../src/db/query.js';
 import { addStore, createCashier, createOwner, removeMember } from '../factories/accounts.js';
 import { createTestProduct, ensureTestCategory } from '../factories/catalog.js';
 import { createTestInvite } from '../factories/invites.js';
@@ -36,9 +37,11 @@ async function addSales(server, owner, tea) {
   const invoice = await issueInvoice(server, seller);
   const allowance = await issueAllowance(owner, await issueInvoice(server, seller));
   const rejectedInvoice = await issueInvoice(server, seller, { donationCode: '999' });
-  await server.pool.query(
-    `UPDATE uploads SET state = 'failed', next_attempt_at = NULL, failure_count = 1, error_code = 'E1001'
-     WHERE invoice_id = $1`,
+  const failedUpload = await queryRow(
+    server.pool,
+    `UPDATE uploads SET state = 'failed', next_attempt_at = NULL, failure_count = 1, error_code = '-022'
+     WHERE invoice_id = $1
+     RETURNING id`,
     [rejectedInvoice.id],
   );
   return {
@@ -49,6 +52,7 @@ async function addSales(server, owner, tea) {
       shift: shift.id,
       invoice: invoice.id,
       rejectedInvoice: rejectedInvoice.id,
+      failedUpload: failedUpload.id,
       allowance: allowance.id,
     },
   };

@@ -41,6 +41,11 @@ export function buildSalesRequests({ ids, newIds, newInvoice, order }) {
         id: ids.orderImport,
         body: { orderKeys: [order.orderKey], collectsShipping: true },
       },
+      setOrderBuyer: {
+        id: ids.orderImport,
+        body: { orderKey: order.orderKey, carrier: '/AB12+34' },
+      },
+      detachOrderInvoice: { id: ids.invoice },
       setOrderItemLink: { body: { itemKey: order.items[0].itemKey, productId: ids.product } },
     },
   };
