@@ -95,7 +95,8 @@ components:
     UploadSummary:
       type: object
       additionalProperties: false
-      required: [pendingCount, failedCount, uploadedCount, oldestUnsentAt, sellerApproved]
+      required:
+        [pendingCount, failedCount, settledCount, uploadedCount, oldestUnsentAt, sellerApproved]
       properties:
         pendingCount: { type: integer }
         failedCount: { type: integer, description: Without the settled failures. }

@@ -26,7 +26,7 @@ export default {
     retry: 'Retry now',
     retrying: 'Sending again',
     nothingToRetry: 'Nothing is waiting to upload',
-    settled: '{{countText}} settled without upload',
+    settled: 'Settled without upload',
     seeCauses: 'See why',
     offline: "You're offline. These counts will update when you reconnect.",
     offlineQueued_one:
@@ -101,7 +101,7 @@ export default {
   },
   import: {
     title: 'Import numbers',
-    introTitle: "Use the platform's number file",
+    introTitle: "Use the platform's file",
     introMessage:
       "Download your assigned numbers from the Ministry of Finance's e-invoice platform, as CSV or Excel. You can check them before anything is saved.",
     chooseFile: 'Choose file',
@@ -197,9 +197,9 @@ export default {
   },
   settlement: {
     open: 'Mark as settled',
-    title: 'Mark {{document}} as settled?',
+    title: 'Mark as settled?',
     message:
-      "Do this only after you have resolved it with your tax office. It won't be uploaded, and Palmtill stops warning you about it.",
+      "{{document}} won't be uploaded, and its alerts will stop. Do this only after resolving it with your tax office.",
     includeOthers_one: 'Also {{count}} more with this cause',
     includeOthers_other: 'Also {{count}} more with this cause',
     settledOn: 'Settled on {{day}}, not uploaded',

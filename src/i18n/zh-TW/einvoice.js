@@ -26,11 +26,11 @@ export default {
     retry: '立即重試',
     retrying: '正在重新上傳',
     nothingToRetry: '目前沒有待上傳的資料',
-    settled: '{{countText}} 筆已結案（未上傳）',
+    settled: '已結案（未上傳）',
     seeCauses: '查看原因',
     offline: '目前離線，連上網路後會更新數字。',
     offlineQueued_other: '目前離線。{{count}} 張發票已保存在本機，連上網路後會自動同步。',
-    delayed: '上次未能傳送至財政部，將在 {{time}} 自動重試。',
+    delayed: '上次傳送未成功，將在 {{time}} 自動重試。',
   },
   periods: {
     current: '本期',
@@ -63,7 +63,7 @@ export default {
   rangeForm: {
     addTitle: '新增字軌號碼',
     editTitle: '更正字軌號碼',
-    hint: '請輸入您在財政部電子發票整合服務平台取得的號碼。',
+    hint: '請輸入在電子發票整合服務平台取得的號碼。',
     period: '期別',
     prefix: '字軌',
     prefixPlaceholder: '2 個英文字母',
@@ -111,7 +111,7 @@ export default {
   },
   devices: {
     title: '手機清單',
-    hint: '每支手機各自保留號碼。手機遺失時，可以在這裡將它登出。',
+    hint: '每支手機各自保留號碼，遺失時可在這裡登出。',
     current: '本機',
     signedOut: '已登出',
     remaining: '剩 {{remaining}} 號',
@@ -121,7 +121,7 @@ export default {
     signOutLabel: '登出 {{name}}',
     signOutTitle: '要登出 {{name}} 嗎？',
     signOutMessage:
-      '它保留的號碼可能已經印出，因此不會再使用。尚未同步的發票，要等本店人員在那支手機重新登入才會送出。',
+      '這支手機保留的號碼可能已經印出，因此不會再使用。尚未同步的發票，要等本店人員在那支手機重新登入才會送出。',
   },
   qrKey: {
     title: 'QR Code 加密金鑰',
@@ -165,7 +165,7 @@ export default {
     customsMarkMissing: '這張零稅率發票缺少通關方式註記，請聯絡系統管理員。',
     certificateRefused: '上傳用的憑證遭財政部拒絕。請系統管理員更新憑證後再重試。',
     rangeNotAssigned: '這個號碼不在您本期取得的字軌內。請到電子發票整合服務平台確認後再重試。',
-    donationCodeInvalid: '財政部查無這個捐贈碼，請更正後重新上傳。',
+    donationCodeInvalid: '查無這個捐贈碼，請更正後重新上傳。',
     futureDate: '開立時間晚於上傳時間，請等該時間過後再重試。',
     originalSettled: '原單據未上傳，因此這筆也無法上傳。請一併洽國稅局處理。',
     reportedNumbersIssued:
@@ -174,10 +174,10 @@ export default {
   },
   settlement: {
     open: '標示為已結案',
-    title: '要將 {{document}} 結案嗎？',
-    message: '請先與國稅局確認處理方式。結案後這筆資料不會上傳，也不會再提醒。',
+    title: '要標示為已結案嗎？',
+    message: '「{{document}}」將不會上傳，也不會再提醒。請先與國稅局確認處理方式。',
     includeOthers_other: '相同原因的另 {{count}} 筆一併結案',
-    settledOn: '{{day}}結案，未上傳',
+    settledOn: '{{day}} 結案，未上傳',
     reopen: '取消結案',
   },
   correction: {

@@ -5,6 +5,7 @@ import {
   needsNextPeriodNumbers,
   sumBy,
 } from '@palmtill/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Section';
@@ -36,6 +37,7 @@ export function OpenPeriodSection({ period, ranges, currentPeriod }) {
 function NextPeriodBanner({ period }) {
   const { t } = useTranslation();
   const { formatMonthDay } = useFormat();
+  const navigation = useNavigation();
   const isUrgent = useClockValue((now) => needsNextPeriodNumbers([], now));
 
   return (
@@ -44,6 +46,10 @@ function NextPeriodBanner({ period }) {
       icon="calendar-outline"
       title={t('einvoice.periods.noNumbers')}
       message={t('einvoice.periods.addBefore', { day: formatMonthDay(getPeriodStart(period)) })}
+      action={{
+        label: t('common.add'),
+        onPress: () => navigation.navigate('NumberRangeForm', { period }),
+      }}
     />
   );
 }

@@ -25,10 +25,10 @@ export function SettlementDialog({ upload, listedUploads, onClose }) {
       visible
       tone="warning"
       icon="checkmark-done-outline"
-      title={t('einvoice.settlement.title', {
+      title={t('einvoice.settlement.title')}
+      message={t('einvoice.settlement.message', {
         document: t(`einvoice.failed.documents.${upload.messageType}`, { number: upload.number }),
       })}
-      message={t('einvoice.settlement.message')}
       loading={mutation.isPending}
       error={mutation.error}
       onConfirm={settleUploads}

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatNumber } from '../../utils/formatNumber';
 import { RetryUploadsButton } from './RetryUploadsButton';
 
@@ -49,14 +46,17 @@ export function UploadsSection({ status }) {
           )}
           <RetryUploadsButton compact variant="secondary" />
         </ButtonRow>
-        {settledCount > 0 && (
-          <TextButton
-            title={t('einvoice.uploads.settled', { countText: formatNumber(settledCount) })}
+      </Card>
+      {settledCount > 0 && (
+        <Card padded={false}>
+          <ListRow
+            chevron
+            title={t('einvoice.uploads.settled')}
+            trailing={<Text variant="figure">{formatNumber(settledCount)}</Text>}
             onPress={() => navigation.navigate('FailedUploads', { isSettled: true })}
           />
-        )}
-      </Card>
-      <DelayNotice status={status} />
+        </Card>
+      )}
     </Section>
   );
 }
@@ -76,22 +76,4 @@ function UploadCount({ state, count }) {
       </Text>
     </Column>
   );
-}
-
-function DelayNotice({ status: { query, queuedCount } }) {
-  const { t } = useTranslation();
-  const { formatTime } = useFormat();
-  const isOnline = useIsOnline();
-  const nextAttemptAt = query.data?.nextAttemptAt;
-
-  if (!isOnline) {
-    const messageKey = queuedCount > 0 ? 'offlineQueued' : 'offline';
-    const message = t(`einvoice.uploads.${messageKey}`, { count: queuedCount });
-    return <Banner tone="warning" icon="cloud-offline-outline" message={message} />;
-  }
-  if (nextAttemptAt && !query.error) {
-    const message = t('einvoice.uploads.delayed', { time: formatTime(nextAttemptAt) });
-    return <Banner icon="time-outline" message={message} />;
-  }
-  return <ErrorBanner error={query.error} onRetry={query.refetch} />;
 }

@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { executeStatement, queryRow } from '../../db/query.js';
 
 /**
  * Queues one message per document, in the transaction that stores the documents. The messages of

@@ -19,6 +19,27 @@ function respondWithSummary(fakeApi, overrides) {
   return fakeApi;
 }
 
+function buildFailedUpload(id, cause) {
+  return {
+    id,
+    cause,
+    messageType: 'E0402',
+    invoiceId: null,
+    number: 'AB',
+    period: '202611',
+    documentAt: '2027-01-05T00:00:00Z',
+    amount: null,
+    buyerTaxId: null,
+    carrier: null,
+    donationCode: null,
+    errorCode: '-022',
+    errorMessage: null,
+    isCorrectable: false,
+    isSettleable: true,
+    settledAt: null,
+  };
+}
+
 /** Sells a tea whose sync meets the fault set on `fakeApi`. Returns `renderApp`'s options. */
 async function queueSale(fakeApi) {
   const phone = await startPhone(fakeApi);
@@ -92,6 +113,27 @@ describe('E-invoice Management', () => {
 
     expect(screen.getByText('No failed uploads')).toBeOnTheScreen();
     expect(fakeApi.getRequests('POST /uploads/retry')).toHaveLength(1);
+  });
+
+  test('a settlement can include the other failures with the same cause', async () => {
+    const fakeApi = respondWithSummary(createFakeApi(), { failedCount: 3 });
+    const items = [
+      buildFailedUpload(1, 'expired'),
+      buildFailedUpload(2, 'refused'),
+      buildFailedUpload(3, 'expired'),
+    ];
+    fakeApi.respond('GET /uploads/failed', { items, nextCursor: null });
+    fakeApi.respond('PUT /uploads/settlement');
+    const { user } = await openManagement({ fakeApi });
+    await pressButton(user, 'See why');
+    await user.press(screen.getAllByRole('button', { name: 'Mark as settled' })[0]);
+    await user.press(screen.getByRole('checkbox', { name: 'Also 1 more with this cause' }));
+
+    await pressButton(user, 'Confirm');
+
+    expect(fakeApi.getRequests('PUT /uploads/settlement')).toMatchObject([
+      { body: { uploadIds: [1, 3], isSettled: true } },
+    ]);
   });
 
   test('an owner who is not approved is told what to ask the operator for', async () => {
