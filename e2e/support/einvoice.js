@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { ROC_YEAR_OFFSET, getPeriod } from '@palmtill/domain';
-import { getButton } from './app';
+import { buildCsvFile } from './files';
 
 const RANGE_FILE_HEADER =
   '營業人統編,發票類別代號,發票類別,發票期別,發票字軌名稱,發票起號,發票迄號';
@@ -15,8 +15,8 @@ export async function isolateSeller(api) {
   return (behavior) => api.put('/dev/turnkey', { sellerTaxId, ...behavior });
 }
 
-/** Picks a range file of the current period with one row per `{ taxId, prefix, start, end }`. */
-export async function chooseRangeFile(page, ranges) {
+/** Builds a range file of the current period with one row per `{ taxId, prefix, start, end }`. */
+export function buildRangeFile(ranges) {
   const period = getPeriod(new Date());
   const year = Number(period.slice(0, 4)) - ROC_YEAR_OFFSET;
   const month = Number(period.slice(4));
@@ -24,9 +24,5 @@ export async function chooseRangeFile(page, ranges) {
   const rows = ranges.map(({ taxId, prefix, start, end }) =>
     [taxId, '07', '一般稅額計算', periodText, prefix, start, end].join(','),
   );
-  const buffer = Buffer.from([RANGE_FILE_HEADER, ...rows].join('\r\n'));
-
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose file').click();
-  await (await fileChooser).setFiles({ name: 'numbers.csv', mimeType: 'text/csv', buffer });
+  return buildCsvFile('numbers.csv', [RANGE_FILE_HEADER, ...rows]);
 }
