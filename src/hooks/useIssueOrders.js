@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { getStoreQueryKey } from '../state/createQueryClient';
 import { useActiveStoreId } from './useActiveStore';
+import { useDeviceNumbers } from './useNumbers';
 import { useStoreMutation } from './useStoreMutation';
 
-/**
- * Issues `{ orderKeys, collectsShipping, needsDeviceNumbers }` batch by batch, with `issuedCount` as
- * the progress. With `needsDeviceNumbers`, this phone first returns its numbers to the server.
- */
+/** Issues `{ orderKeys, collectsShipping }` batch by batch. `issuedCount` is the progress. */
 export function useIssueOrders(importId, { onSuccess, onError }) {
   const { numberSync, queryClient, sync } = useServices();
   const storeId = useActiveStoreId();
+  const { heldCount } = useDeviceNumbers();
   const [issuedCount, setIssuedCount] = useState(0);
 
   async function issueAllBatches(api, request) {
@@ -18,6 +17,17 @@ export function useIssueOrders(importId, { onSuccess, onError }) {
     while (remainingCount > 0) {
       ({ remainingCount } = await api.onlineOrders.issueBatch(importId, request));
       setIssuedCount(request.orderKeys.length - remainingCount);
+    }
+  }
+
+  // The server uses only unreserved numbers, so this phone returns its own if they cover a shortage.
+  async function issueOrders(api, request) {
+    try {
+      await issueAllBatches(api, request);
+    } catch (error) {
+      if (error.code !== 'NOT_ENOUGH_NUMBERS') throw error;
+      if (error.details.availableCount + heldCount < error.details.requiredCount) throw error;
+      await numberSync.withBlocksReturned([storeId], () => issueAllBatches(api, request));
     }
   }
 
@@ -30,10 +40,7 @@ export function useIssueOrders(importId, { onSuccess, onError }) {
   }
 
   const mutation = useStoreMutation({
-    mutationFn: (api, { needsDeviceNumbers, ...request }) =>
-      needsDeviceNumbers
-        ? numberSync.withBlocksReturned([storeId], () => issueAllBatches(api, request))
-        : issueAllBatches(api, request),
+    mutationFn: issueOrders,
     invalidates: [],
     onMutate: () => setIssuedCount(0),
     onSuccess,

@@ -44,7 +44,7 @@ export default {
   },
   failure: {
     title: "Couldn't print",
-    unpairedTitle: 'No printer on this phone yet',
+    unpairedTitle: 'No printer paired yet',
     pair: 'Pair a printer',
     check: 'Check the printer',
     pairHint: '58 mm Bluetooth receipt printer',

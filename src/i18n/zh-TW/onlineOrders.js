@@ -29,6 +29,8 @@ export default {
   readyOrders_other: '{{count, number}} 筆訂單可開立發票',
   invoicedOrders_other: '{{count, number}} 筆訂單已開立發票',
   nothingReady: '這個檔案沒有其他可開立的訂單。',
+  search: '搜尋訂單編號',
+  noMatch: '找不到這個訂單編號',
   ignoredColumns: '未讀取的欄位：{{columns}}',
   statuses: {
     ready: '可開立',
@@ -69,14 +71,19 @@ export default {
     donationCode: '捐贈碼',
   },
   total: '總計',
-  readyNotice: '可開立發票',
-  voidedNotice: '發票 {{number}} 已作廢，這筆訂單目前沒有發票。',
+  statusHints: {
+    ready: '回到清單按住確認，就會開立發票。',
+    needsCorrection: '發票 {{number}} 需要作廢或折讓。',
+    voided: '發票 {{number}} 已作廢，尚未重開。',
+    skipped: '這筆訂單不開立發票。',
+    invoiced: '發票 {{number}}',
+  },
   invoiceAgain: '重新開立',
   buyer: {
     edit: '修改統編或載具',
     title: '{{orderNumber}} 的買方',
   },
-  faultyAdvice: '可以先開立其他訂單，修正檔案後再選擇一次。',
+  faultyAdvice: '可先開立其他訂單，修正檔案後再匯入。',
   viewInvoice: '查看發票',
   corrections: { void: '作廢', allowance: '折讓' },
   items: {

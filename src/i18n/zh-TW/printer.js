@@ -54,7 +54,7 @@ export default {
   qrKey: {
     title: '需要 QR Code 加密金鑰',
     ownerMessage: '證明聯上的 QR Code 要用商店的金鑰產生。輸入一次，每支手機都能列印。',
-    ownerReminder: '列印證明聯還需要 QR Code 加密金鑰。',
+    ownerReminder: '還需要 QR Code 加密金鑰，才能列印證明聯。',
     cashierMessage: '請店主到「電子發票管理」輸入 QR Code 加密金鑰。',
     enter: '輸入金鑰',
   },

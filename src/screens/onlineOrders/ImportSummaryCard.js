@@ -11,15 +11,16 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { ShippingDialog } from './ShippingDialog';
 
-export function ImportSummaryCard({ groups, collectsShipping }) {
+export function ImportSummaryCard({ orders, collectsShipping }) {
   const { t } = useTranslation();
+  const readyOrders = orders.filter((order) => order.status === 'ready');
 
-  if (groups.ready.length > 0) {
-    return <ReadySummaryCard orders={groups.ready} collectsShipping={collectsShipping} />;
+  if (readyOrders.length > 0) {
+    return <ReadySummaryCard orders={readyOrders} collectsShipping={collectsShipping} />;
   }
-  const invoices = [...groups.invoiced, ...groups.needsCorrection]
+  const invoices = orders
     .map((order) => order.invoice)
-    .filter((invoice) => invoice.status === 'issued');
+    .filter((invoice) => invoice?.status === 'issued');
   return (
     <Card>
       <HeroAmount

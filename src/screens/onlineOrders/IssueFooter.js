@@ -21,7 +21,6 @@ export function IssueFooter({
   const readyOrders = groupOrdersByStatus(orders).ready;
   const orderKeys = readyOrders.map((order) => order.orderKey);
   const total = sumBy(readyOrders, (order) => order.total);
-  const needsDeviceNumbers = availableNumberCount < orderKeys.length;
 
   if (issuing.isPending) {
     return (
@@ -52,7 +51,7 @@ export function IssueFooter({
           total: formatMoney(total),
         })}
         hint={t('onlineOrders.holdHint', { count: orderKeys.length })}
-        onConfirm={() => issuing.mutate({ orderKeys, collectsShipping, needsDeviceNumbers })}
+        onConfirm={() => issuing.mutate({ orderKeys, collectsShipping })}
       />
     </>
   );

@@ -67,6 +67,7 @@ function RecentImports({ orderImports, onOpen }) {
         {orderImports.map((orderImport) => (
           <ListRow
             key={orderImport.id}
+            chevron
             title={formatDateTime(orderImport.createdAt)}
             subtitle={orderImport.fileName}
             trailing={

@@ -14,7 +14,7 @@ import { BUYER_FIELDS } from './orderGroups';
 export function OrderBuyerSheet({ importId, order: { orderKey, orderNumber, buyer }, onClose }) {
   const { t } = useTranslation();
   const saving = useSetOrderBuyer(importId);
-  const { control, handleSubmit, getValues, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(buyerSchema),
     defaultValues: buyer,
   });
@@ -56,10 +56,7 @@ export function OrderBuyerSheet({ importId, order: { orderKey, orderNumber, buye
           autoCorrect={false}
         />
       ))}
-      <Dialog
-        {...dialogProps}
-        message={t('checkout.taxIdDoubtMessage', { taxId: getValues('buyerTaxId') })}
-      />
+      <Dialog {...dialogProps} message={t('checkout.taxIdDoubtMessage')} />
     </BottomSheet>
   );
 }

@@ -6,15 +6,12 @@ import { Button } from '../../components/Button';
 import { InvoicedOrderActions } from './InvoicedOrderActions';
 import { OrderBuyerSheet } from './OrderBuyerSheet';
 import { OrderLines } from './OrderLines';
-import { useDescribeCause } from './useDescribeCause';
-
-const TONES_BY_STATUS = { faulty: 'error', needsCorrection: 'warning', skipped: 'neutral' };
+import { OrderStatusBanner } from './OrderStatusBanner';
 
 export function OrderSheet({ importId, order, onClose }) {
   const { t } = useTranslation();
-  const describeCause = useDescribeCause();
   const [isEditingBuyer, setIsEditingBuyer] = useState(false);
-  const { status, cause, correction, invoice } = order;
+  const { status, correction, invoice } = order;
   const hasBuyerFault = correction === 'buyer';
 
   if (isEditingBuyer) {
@@ -34,14 +31,7 @@ export function OrderSheet({ importId, order, onClose }) {
 
   return (
     <BottomSheet visible title={order.orderNumber} footer={footer} onClose={onClose}>
-      {cause && <Banner tone={TONES_BY_STATUS[status]} message={describeCause(cause)} />}
-      {status === 'voided' && (
-        <Banner
-          tone="warning"
-          message={t('onlineOrders.voidedNotice', { number: invoice.number })}
-        />
-      )}
-      {status === 'ready' && <Banner tone="success" message={t('onlineOrders.readyNotice')} />}
+      <OrderStatusBanner order={order} />
       {status === 'faulty' && !hasBuyerFault ? (
         <Banner tone="neutral" message={t('onlineOrders.faultyAdvice')} />
       ) : (

@@ -4,7 +4,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
@@ -36,21 +35,20 @@ export function PrinterDiscovery({ onPaired }) {
         {t('printer.scan.instructions')}
       </Text>
       <ErrorBanner error={pairing.error} />
-      {devices.length > 0 && (
-        <ListCard>
-          {devices.map((device) => (
-            <DeviceRow key={device.id} device={device} pairing={pairing} />
-          ))}
-        </ListCard>
-      )}
-      {isScanning ? (
-        <Row justify="center" gap="sm" aria-live="polite">
-          <Spinner />
-          <Text variant="small" color="textSecondary">
-            {t('printer.scan.searching')}
-          </Text>
-        </Row>
-      ) : (
+      <ListCard>
+        {devices.map((device) => (
+          <DeviceRow key={device.id} device={device} pairing={pairing} />
+        ))}
+        {isScanning && (
+          <ListRow
+            aria-live="polite"
+            leading={<Spinner />}
+            title={t('printer.scan.searching')}
+            color="textSecondary"
+          />
+        )}
+      </ListCard>
+      {!isScanning && (
         <Button
           variant="secondary"
           icon="refresh"

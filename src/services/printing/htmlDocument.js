@@ -19,7 +19,8 @@ const BLOCK_LINE_COUNTERS = {
   qrPair: () => 5.25,
 };
 
-// The sizes keep the title, the period and the number at least 0.5 cm high.
+// The sizes keep the title, the period and the number at least 0.5 cm high. They may extend into
+// the margins, so that a number such as WM-88888888 does not wrap in a wide system font.
 const STYLES = `
   body { width: ${PAGE_WIDTH_MM}mm; margin: 0; color: #000; -webkit-text-size-adjust: none;
     font: 2.9mm/${LINE_HEIGHT_MM}mm 'PingFang TC', 'Noto Sans TC', 'Noto Sans CJK TC', sans-serif; }
@@ -33,6 +34,7 @@ const STYLES = `
   .tall { font-size: 5.6mm; letter-spacing: -0.35mm; line-height: ${2 * LINE_HEIGHT_MM}mm; }
   .large { font-size: 6mm; line-height: ${2 * LINE_HEIGHT_MM}mm; }
   .large.bold { font-size: 7mm; letter-spacing: -0.1mm; }
+  .center.tall, .center.large { margin: 0 -4.5mm; }
   .row, .columns { display: flex; justify-content: space-between; }
   .row span + span { flex: none; max-width: 70%; padding-left: 2mm; text-align: right; }
   .columns span { width: 50%; }`;

@@ -83,6 +83,16 @@ test('a protected file opens after its password is entered', async () => {
   expect(await screen.findByText('3 orders ready to invoice')).toBeOnTheScreen();
 });
 
+test('a search lists only the orders whose number contains it', async () => {
+  const orders = Array.from({ length: 10 }, (_, index) => buildReadyOrder(`A${index}`));
+  await chooseOrderFile(createOrdersApi({ orders }));
+  await screen.findByText('10 orders ready to invoice');
+
+  typeInto('Search order number', 'a7');
+
+  expect(screen.getByRole('button', { name: /^A\d/ })).toHaveTextContent(/^A7/);
+});
+
 test('too few numbers replace the confirm button with the cause', async () => {
   await chooseOrderFile(createOrdersApi({ availableNumberCount: 2 }));
 
@@ -104,23 +114,26 @@ test('issuing shows its progress while it requests the next batch', async () => 
   expect(screen.getByText('2 / 3')).toBeOnTheScreen();
 });
 
-test("this phone's numbers are returned first when the orders need them", async () => {
+test("orders that need this phone's numbers are issued after it returns them", async () => {
   const fakeApi = createOrdersApi({ availableNumberCount: 2 });
   fakeApi.addNumberRange({ end: 52 });
   fakeApi.respond(ISSUE_ROUTE, { remainingCount: 0 });
-  fakeApi.delay(ISSUE_ROUTE, 2000);
+  const details = { requiredCount: 3, availableCount: 2 };
+  fakeApi.refuse(ISSUE_ROUTE, { status: 409, code: 'NOT_ENOUGH_NUMBERS', details }, { times: 1 });
   const user = await chooseOrderFile(fakeApi);
   await screen.findByText('3 orders ready to invoice');
 
   await holdConfirmButton(user);
 
   expect(fakeApi.getRequests('POST /number-blocks/{id}/return')).toHaveLength(1);
+  expect(screen.getByText('3 invoices issued')).toBeOnTheScreen();
 });
 
 test('a tax ID that fails the checksum is saved after a confirmation', async () => {
   const buyer = { ...NO_BUYER, buyerTaxId: '04595253' };
+  const cause = { code: 'ORDER_TAX_ID_MISTYPED' };
   const fakeApi = createOrdersApi({
-    orders: [{ ...buildReadyOrder('A1'), status: 'faulty', correction: 'buyer', buyer }],
+    orders: [{ ...buildReadyOrder('A1'), status: 'faulty', cause, correction: 'buyer', buyer }],
   });
   fakeApi.respond(BUYER_ROUTE, () => undefined);
   const user = await chooseOrderFile(fakeApi);
@@ -142,7 +155,7 @@ test('"Invoice again" makes an order with a voided invoice ready', async () => {
 
   await pressButton(user, 'Invoice again');
 
-  expect(await screen.findByText(/^Ready to invoice/)).toBeOnTheScreen();
+  expect(await screen.findByText('It is invoiced when you confirm the list.')).toBeOnTheScreen();
 });
 
 describe('an invoiced order that the file cancels', () => {

@@ -52,12 +52,17 @@ describe('pairing', () => {
     expect(screen.getByText('Virtual Printer')).toBeOnTheScreen();
   });
 
-  test('a denied permission leads to the system settings', async () => {
-    const { user, services } = await openPairing({ conditions: { isDenied: true } });
+  test('granting the permission in the system settings starts the search', async () => {
+    const { user, services, bluetooth } = await openPairing({ conditions: { isDenied: true } });
 
     await pressButton(user, 'Open phone settings');
+    await act(async () => services.appState.setActive(false));
+    bluetooth.setConditions({ isDenied: false });
+    await act(async () => services.appState.setActive(true));
+    await advanceTime();
 
     expect(services.systemSettings.openAppSettings).toHaveBeenCalled();
+    expect(screen.getByText('Virtual Printer')).toBeOnTheScreen();
   });
 
   test('a search that finds nothing says so', async () => {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { buildProofCodes, parseInvoiceCode } from '@palmtill/domain';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { createQrPair } from '../layout';
 import {
   QR_KEY,
   STORE,
@@ -59,4 +60,13 @@ test.each(['barcode', 'leftQr'])('the decoded %s identifies the invoice', async 
     period: '202701',
     randomCode: '0042',
   });
+});
+
+test.each([2, 134])('a QR code of %i bytes has version 6 and level L', async (byteCount) => {
+  const text = '*'.repeat(byteCount);
+  const [slip] = printSlips([createQrPair(text, text)]);
+
+  const [qrCode] = await readBarcodes(drawOnPaper(slip.rasters[0]), { formats: ['QRCode'] });
+
+  expect(JSON.parse(qrCode.extra)).toMatchObject({ Version: '6', ECLevel: 'L' });
 });
