@@ -72,7 +72,7 @@ const styles = StyleSheet.create((theme) => ({
   container: (justify, topInset) => ({
     flex: 1,
     justifyContent: justify,
-    paddingTop: topInset + theme.spacing.md,
+    paddingTop: topInset + theme.spacing.xxxl,
   }),
   dismissArea: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 }));
