@@ -52,6 +52,7 @@ export const purchaseLineSchema = z.object({
 
 export const purchaseSchema = z.object({
   replacedPurchaseId: createOptionalSchema(z.guid()),
+  receivedAt: createOptionalSchema(z.iso.datetime({ offset: true })),
   supplierId: createOptionalSchema(z.guid()),
   note: noteSchema,
   lines: createLinesSchema(purchaseLineSchema, MAX_STOCK_DOCUMENT_LINE_COUNT),
@@ -77,6 +78,8 @@ export const stockTransferSchema = z.object({
   note: noteSchema,
   lines: createLinesSchema(stockTransferLineSchema, MAX_STOCK_DOCUMENT_LINE_COUNT),
 });
+
+export const stockTransferReceiptSchema = purchaseSchema.pick({ receivedAt: true });
 
 /** Builds the schema of the quantity that arrived, for a transfer line that sent `sentQty`. */
 export function createReceivedLineSchema(sentQty) {

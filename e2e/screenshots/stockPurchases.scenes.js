@@ -1,6 +1,6 @@
 import { setDevSwitch } from '../support/app';
 import { test } from './support/fixtures';
-import { createSupplier, openStock, postPurchase, pressRow } from './support/stock';
+import { createSupplier, openStock, postCount, postPurchase, pressRow } from './support/stock';
 
 test('A first purchase', async ({ page, shop, scene }) => {
   await openStock(page, scene, shop.account);
@@ -47,6 +47,7 @@ test('Suppliers and posted purchases', async ({ page, shop, shopData, scene }) =
   await shop.api.post(`/purchases/${wrongPurchase.id}/reverse`);
   const note = shopData.selectText('Delivery slip A-2041', '送貨單 A-2041', 200);
   await postPurchase(shop, { supplierId: supplier.id, note });
+  await postCount(shop);
   await openStock(page, scene, shop.account);
 
   await scene.pressButton('suppliers.title');
@@ -71,6 +72,10 @@ test('Suppliers and posted purchases', async ({ page, shop, shopData, scene }) =
 
   await scene.pressButton('purchases.correct');
   await scene.capturePicture('purchase-form-correction');
+  await pressRow(page, scene.t('purchases.correction.post'));
+  await scene.waitForText('stockCounts.alreadyCounted');
+  await scene.capturePicture('purchase-form-correction-confirm');
+  await scene.pressButton('common.cancel');
   await pressRow(page, supplier.name);
   await scene.capturePicture('purchase-form-supplier');
 });

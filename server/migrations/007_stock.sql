@@ -27,7 +27,7 @@ CREATE TABLE purchases (
   user_id uuid NOT NULL REFERENCES users,
   -- The wrong purchase that this one corrects.
   replaced_purchase_id uuid UNIQUE REFERENCES purchases,
-  -- The date of the stock moves: posted_at, or the received_at of the replaced purchase.
+  -- The date of the stock moves: earlier than posted_at for a correction or a late entry.
   received_at timestamptz NOT NULL,
   reversed_at timestamptz,
   UNIQUE (store_id, number)

@@ -94,6 +94,7 @@ components:
           nullable: true
           maxLength: 36
           description: A wrong purchase. It is reversed, and this one's stock moves take its date.
+        receivedAt: { $ref: './stock.yaml#/components/schemas/StockReceivedAt' }
         supplierId: { type: string, format: uuid, nullable: true, maxLength: 36 }
         note: { type: string, nullable: true, maxLength: 200 }
         lines:

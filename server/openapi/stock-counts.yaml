@@ -111,10 +111,11 @@ components:
           items: { $ref: '#/components/schemas/StockCountLine' }
     StockCountSummary:
       type: object
-      required: [id, number, postedAt, userName, lineCount, categoryName, differenceCost]
+      required: [id, number, startedAt, postedAt, userName, lineCount, categoryName, differenceCost]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
         number: { type: integer }
+        startedAt: { $ref: './common.yaml#/components/schemas/Timestamp' }
         postedAt: { $ref: './common.yaml#/components/schemas/Timestamp' }
         userName: { type: string }
         lineCount: { type: integer }

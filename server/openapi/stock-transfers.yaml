@@ -116,6 +116,7 @@ components:
       additionalProperties: false
       required: [lines]
       properties:
+        receivedAt: { $ref: './stock.yaml#/components/schemas/StockReceivedAt' }
         lines:
           type: array
           minItems: 1

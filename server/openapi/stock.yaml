@@ -45,6 +45,12 @@ components:
       description: The previous page's nextCursor.
       schema: { $ref: './common.yaml#/components/schemas/Id' }
   schemas:
+    StockReceivedAt:
+      type: string
+      format: date-time
+      nullable: true
+      maxLength: 40
+      description: When the goods arrived, if before now. A product counted since keeps its stock.
     StockAdjustmentInput:
       type: object
       additionalProperties: false

@@ -23,9 +23,10 @@ export function usePostPurchase() {
   const draft = useStockDraft('purchase');
   const { id, replacedPurchaseId, supplierId, note, lines } = draft;
   return useStoreMutation({
-    mutationFn: (api) =>
+    mutationFn: (api, { receivedAt }) =>
       api.purchases.postPurchase({
         id,
+        receivedAt,
         replacedPurchaseId,
         supplierId,
         note,

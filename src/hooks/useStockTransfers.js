@@ -47,7 +47,8 @@ export function useTransferReceipt(transferId, sentLines) {
   }));
   const receivedLines = lines.map(({ productId, receivedQty }) => ({ productId, receivedQty }));
   const receiveTransfer = useStoreMutation({
-    mutationFn: (api) => api.stockTransfers.receiveTransfer(transferId, receivedLines),
+    mutationFn: (api, { receivedAt }) =>
+      api.stockTransfers.receiveTransfer(transferId, { receivedAt, lines: receivedLines }),
     refreshCatalog: true,
     onSuccess: discardDraft,
   });

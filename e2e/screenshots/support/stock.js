@@ -28,3 +28,9 @@ export function postPurchase({ api, products }, fields) {
     .map(({ id, cost }) => ({ productId: id, qty: 24, unitCost: cost }));
   return api.post('/purchases', { id: randomUUID(), lines, ...fields });
 }
+
+export function postCount({ api, products }) {
+  const sentAt = new Date().toISOString();
+  const lines = [{ productId: products[0].id, qty: 60, countedAt: sentAt }];
+  return api.post('/stock-counts', { id: randomUUID(), sentAt, lines });
+}

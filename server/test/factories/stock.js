@@ -84,9 +84,9 @@ export function buildTransfer(product, destination, qty = 4) {
   };
 }
 
-export function receiveTransfer(owner, transfer, receivedQty) {
+export function receiveTransfer(owner, transfer, receivedQty, overrides) {
   const lines = transfer.lines.map(({ productId }) => ({ productId, receivedQty }));
-  return owner.client.post(`/stock-transfers/${transfer.id}/receive`).send({ lines });
+  return owner.client.post(`/stock-transfers/${transfer.id}/receive`).send({ lines, ...overrides });
 }
 
 export function cancelTransfer(owner, transfer, body = { isReturned: false }) {

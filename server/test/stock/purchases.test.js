@@ -5,10 +5,12 @@ import {
   applyTestMoves,
   buildPurchase,
   createOwnerWithTea,
+  postCount,
   postPurchase,
   readStock,
   readStockAndCost,
   sellProduct,
+  takeCount,
 } from '../factories/stock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -44,6 +46,16 @@ describe('posting', () => {
 
     expect(purchases.map((purchase) => purchase.number)).toEqual([1, 1]);
     expect(await readStock(server, tea)).toBe(20);
+  });
+
+  test('a delivery that arrived before a count is not added again', async () => {
+    const { owner, tea } = await createOwnerWithTea(server);
+    const receivedAt = server.clock.now();
+    await postCount(server, owner, takeCount(server, tea, 20));
+
+    await postPurchase(owner, tea, { qty: 10, unitCost: 40, receivedAt });
+
+    expect(await readStockAndCost(server, tea)).toEqual({ stock: 20, cost: 30 });
   });
 
   test('each store of a chain numbers its purchases from 1', async () => {

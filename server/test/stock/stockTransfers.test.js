@@ -98,6 +98,17 @@ describe('receiving', () => {
     expect(await fetchProducts(branch)).toMatchObject([{ name: 'Tea', stock: 4 }]);
   });
 
+  test('goods that arrived before a count are not added again', async () => {
+    const { branch, transfer } = await createTransferInTransit();
+    const branchTea = await createTestProduct(server.dependencies, branch.actor);
+    const receivedAt = server.clock.now();
+    await postCount(server, branch, takeCount(server, branchTea, 14));
+
+    await receiveTransfer(branch, transfer, 4, { receivedAt }).expect(200);
+
+    expect(await readStock(server, branchTea)).toBe(14);
+  });
+
   test('receiving twice at once adds stock once', async () => {
     const { branch, transfer } = await createTransferInTransit();
 

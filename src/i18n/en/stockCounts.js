@@ -42,5 +42,8 @@ export default {
   confirmTitle_other: 'Post the count of {{count, number}} products?',
   confirmMessage: 'Stock changes by the differences shown. Sales made since you counted are kept.',
   posted: 'Count posted',
+  alreadyCounted: 'Already counted',
+  includedInCount: 'Stock count #{{number}} included these goods',
+  includedInDraft: 'The count in progress includes these goods',
   postedStatus: 'Posted',
 };

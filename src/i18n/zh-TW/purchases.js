@@ -20,7 +20,7 @@ export default {
     posted: '進貨單已更正',
   },
   correct: '更正',
-  finishDraftFirst: '請先完成或捨棄這張進貨單',
+  finishDraftFirst: '請先完成或放棄這張進貨單',
   replaced: '已更正',
   received: '已入庫',
   reversed: '已沖銷',

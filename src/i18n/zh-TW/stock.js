@@ -74,11 +74,11 @@ export default {
     transfer: '點一下商品，可輸入數量。',
   },
   draftNotSaved: '本機無法儲存進度，請在關閉 App 前完成。',
-  discardDraft: '捨棄草稿',
+  discardDraft: '放棄草稿',
   discardTitles: {
-    purchase: '要捨棄這張進貨單嗎？',
-    count: '要捨棄這次盤點嗎？',
-    transfer: '要捨棄這張調撥單嗎？',
+    purchase: '要放棄這張進貨單嗎？',
+    count: '要放棄這次盤點嗎？',
+    transfer: '要放棄這張調撥單嗎？',
   },
   discardMessage: '已輸入的內容會被刪除，庫存不會變動。',
 };

@@ -5,9 +5,11 @@ import { Button } from '../../components/Button';
 import { HeroAmount } from '../../components/HeroAmount';
 import { ListCard } from '../../components/ListCard';
 import { usePostPurchase } from '../../hooks/usePurchases';
+import { useRecentCount } from '../../hooks/useRecentCount';
 import { useStockDraft } from '../../hooks/useStockDraft';
 import { formatMoney } from '../../utils/formatNumber';
 import { AddProductButtons } from '../stock/AddProductButtons';
+import { AlreadyCountedRow } from '../stock/AlreadyCountedRow';
 import { DraftLineList } from '../stock/DraftLineList';
 import { DraftLineSheet } from '../stock/DraftLineSheet';
 import { DraftScreen } from '../stock/DraftScreen';
@@ -19,6 +21,8 @@ export function PurchaseFormScreen({ navigation }) {
   const { t } = useTranslation();
   const draft = useStockDraft('purchase');
   const postPurchase = usePostPurchase();
+  const recentCount = useRecentCount();
+  const [receivedAt, setReceivedAt] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const [uncostedProduct, setUncostedProduct] = useState(null);
   const { qty, cost } = sumStockLines(draft.lines);
@@ -73,11 +77,17 @@ export function PurchaseFormScreen({ navigation }) {
         title={t(`${textPrefix}.confirmTitle`, { count: qty })}
         message={t(`${textPrefix}.confirmMessage`)}
         mutation={postPurchase}
+        variables={{ receivedAt }}
         successText={t(`${textPrefix}.posted`)}
         onPosted={(purchase) => navigation.replace('PurchaseDetail', { purchaseId: purchase.id })}
         onClose={() => setIsConfirming(false)}
       >
         <HeroAmount amount={cost} align="center" />
+        <AlreadyCountedRow
+          recentCount={recentCount}
+          receivedAt={receivedAt}
+          onChange={setReceivedAt}
+        />
       </PostingDialog>
     </DraftScreen>
   );

@@ -22,7 +22,7 @@ function compareByDifference(left, right) {
 }
 
 /** A count's lines, the costliest difference first. */
-export function CountLineList({ lines, header, onRefresh }) {
+export function CountLineList({ lines, header, onRefresh, onPressLine }) {
   const sortedLines = useMemo(() => [...lines].sort(compareByDifference), [lines]);
   const listProps = usePagedList(sortedLines);
 
@@ -30,14 +30,16 @@ export function CountLineList({ lines, header, onRefresh }) {
     <List
       {...listProps}
       keyExtractor={(line) => line.productId}
-      renderItem={({ item }) => <CountLineRow line={item} />}
+      renderItem={({ item }) => (
+        <CountLineRow line={item} onPress={onPressLine && (() => onPressLine(item))} />
+      )}
       header={header}
       onRefresh={onRefresh}
     />
   );
 }
 
-function CountLineRow({ line }) {
+function CountLineRow({ line, onPress }) {
   const { t } = useTranslation();
   const difference = getDifference(line);
   const cost = getDifferenceCost(line);
@@ -45,6 +47,7 @@ function CountLineRow({ line }) {
   return (
     <DocumentLineRow
       line={line}
+      onPress={onPress}
       subtitle={t('stockCounts.lineQuantities', {
         expected: formatNumber(line.expectedQty),
         counted: formatNumber(line.countedQty),

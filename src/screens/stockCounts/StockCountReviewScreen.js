@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import {
@@ -12,6 +13,7 @@ import {
   useUncountedProducts,
 } from '../../hooks/useStockCounts';
 import { useStockDraft } from '../../hooks/useStockDraft';
+import { DraftLineSheet } from '../stock/DraftLineSheet';
 import { PostingDialog } from '../stock/PostingDialog';
 import { CountLineList } from './CountLineList';
 import { CountTotals } from './CountTotals';
@@ -22,6 +24,7 @@ export function StockCountReviewScreen({ navigation }) {
   const previewQuery = useStockCountPreview();
   const postCount = usePostStockCount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [editedProductId, setEditedProductId] = useState(null);
 
   return (
     <Screen
@@ -34,22 +37,32 @@ export function StockCountReviewScreen({ navigation }) {
         )
       }
     >
-      <QueryState query={previewQuery}>
-        {({ lines }) => (
-          <CountLineList
-            lines={lines}
-            onRefresh={previewQuery.refetch}
-            header={
-              <>
-                <Card>
-                  <CountTotals lines={lines} />
-                </Card>
-                <UncountedBanner draft={draft} />
-              </>
-            }
-          />
-        )}
-      </QueryState>
+      {draft.lines.length === 0 ? (
+        <EmptyState icon="clipboard-outline" title={t('stockCounts.emptyFilters.counted')} />
+      ) : (
+        <QueryState query={previewQuery}>
+          {({ lines }) => (
+            <CountLineList
+              lines={lines}
+              onPressLine={(line) => setEditedProductId(line.productId)}
+              onRefresh={previewQuery.refetch}
+              header={
+                <>
+                  <Card>
+                    <CountTotals lines={lines} />
+                  </Card>
+                  <UncountedBanner draft={draft} />
+                </>
+              }
+            />
+          )}
+        </QueryState>
+      )}
+      <DraftLineSheet
+        draft={draft}
+        product={draft.linesByProductId.get(editedProductId)?.product}
+        onClose={() => setEditedProductId(null)}
+      />
       <PostingDialog
         visible={isConfirming}
         icon="clipboard-outline"

@@ -6,8 +6,11 @@ import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { useActiveStoreId } from '../../hooks/useActiveStore';
+import { useRecentCount } from '../../hooks/useRecentCount';
 import { useStockTransfer, useTransferReceipt } from '../../hooks/useStockTransfers';
 import { formatNumber } from '../../utils/formatNumber';
+import { AlreadyCountedRow } from '../stock/AlreadyCountedRow';
 import { LineEditorSheet } from '../stock/LineEditorSheet';
 import { PostingDialog } from '../stock/PostingDialog';
 import { TransferLineRow } from './TransferLineRow';
@@ -20,8 +23,11 @@ export function StockTransferReceiveScreen({ navigation, route }) {
     transferId,
     transferQuery.data?.lines ?? [],
   );
+  const recentCount = useRecentCount();
+  const [receivedAt, setReceivedAt] = useState(null);
   const [editedLine, setEditedLine] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const isIncoming = transferQuery.data?.destinationStoreId === useActiveStoreId();
   const storeName = transferQuery.data?.destinationStoreName;
   const receivedQty = sumBy(lines, (line) => line.receivedQty);
   const missingQty = sumBy(lines, (line) => line.qty) - receivedQty;
@@ -69,6 +75,7 @@ export function StockTransferReceiveScreen({ navigation, route }) {
         title={t('stockTransfers.receiveTitle', { count: receivedQty, store: storeName })}
         message={t('stockTransfers.receiveMessage')}
         mutation={receiveTransfer}
+        variables={{ receivedAt }}
         successText={t('stockTransfers.received')}
         onPosted={() => navigation.goBack()}
         onClose={() => setIsConfirming(false)}
@@ -77,6 +84,13 @@ export function StockTransferReceiveScreen({ navigation, route }) {
           <Banner
             tone="warning"
             message={t('stockTransfers.missingWarning', { count: missingQty })}
+          />
+        )}
+        {isIncoming && (
+          <AlreadyCountedRow
+            recentCount={recentCount}
+            receivedAt={receivedAt}
+            onChange={setReceivedAt}
           />
         )}
       </PostingDialog>

@@ -15,11 +15,11 @@ export function createStockTransfersApi(client) {
     sendTransfer: (transfer) => client.post('/stock-transfers', transfer),
 
     /**
-     * @param {Schemas['StockTransferReceiptLineInput'][]} lines
+     * @param {Schemas['StockTransferReceiptInput']} input
      * @returns {Promise<Schemas['StockTransfer']>}
      */
-    receiveTransfer: (transferId, lines) =>
-      client.post(`/stock-transfers/${transferId}/receive`, { lines }),
+    receiveTransfer: (transferId, input) =>
+      client.post(`/stock-transfers/${transferId}/receive`, input),
 
     /**
      * @param {Schemas['StockTransferCancellationInput']} input

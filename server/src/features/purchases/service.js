@@ -4,6 +4,7 @@ import {
   RECENT_SALES_DAYS,
   suggestPurchaseQty,
 } from '@palmtill/domain';
+import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
@@ -48,7 +49,7 @@ export async function postPurchase(dependencies, actor, input) {
     const now = header.postedAt;
     const replacedPurchase =
       replacedPurchaseId && (await reverseReplacedPurchase(db, actor, content, now));
-    const receivedAt = replacedPurchase?.receivedAt ?? now;
+    const receivedAt = min([now, content.receivedAt, replacedPurchase?.receivedAt].filter(Boolean));
     const moveFields = { reason: 'purchase', userId, at: receivedAt, documentId: purchaseId };
     await lockLineProducts(db, storeId, lines);
     await insertPurchase(db, header, { ...content, receivedAt });

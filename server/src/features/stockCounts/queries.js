@@ -3,11 +3,11 @@ import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 const SELECT_SUMMARIES = `
   SELECT stock_counts.id, number, posted_at, users.name AS user_name, category_name,
-    totals.line_count, totals.difference_cost
+    totals.started_at, totals.line_count, totals.difference_cost
   FROM stock_counts
   JOIN users ON users.id = stock_counts.user_id
   CROSS JOIN LATERAL (
-    SELECT count(*) AS line_count,
+    SELECT min(counted_at) AS started_at, count(*) AS line_count,
       coalesce(sum((counted_qty - expected_qty) * unit_cost), 0) AS difference_cost
     FROM stock_count_lines WHERE stock_count_id = stock_counts.id
   ) AS totals

@@ -19,7 +19,7 @@ export function matchReceivedLines(sentLines, receivedLines) {
 }
 
 /** Adds each line's `receivedQty` to the destination's linked product, creating it if needed. */
-export async function addReceivedGoods(db, { transfer, userId, now }, lines) {
+export async function addReceivedGoods(db, { transfer, userId, receivedAt, now }, lines) {
   const storeId = transfer.destinationStoreId;
   const arrivedLines = lines.filter((line) => line.receivedQty > 0);
   const linkedProductIds = await linkProductsToStore(db, {
@@ -33,7 +33,7 @@ export async function addReceivedGoods(db, { transfer, userId, now }, lines) {
     qty: line.receivedQty,
     unitCost: line.unitCost,
   }));
-  const moveFields = { reason: 'transfer', userId, documentId: transfer.id };
+  const moveFields = { reason: 'transfer', userId, at: receivedAt, documentId: transfer.id };
   await applyStockMoves(db, { storeId, now }, buildLineMoves(destinationLines, 1, moveFields));
   await applyReceiptCosts(db, { storeId, purchaseId: null, now }, destinationLines);
 }

@@ -1,4 +1,5 @@
-import { stockTransferSchema } from '@palmtill/domain';
+import { stockTransferReceiptSchema, stockTransferSchema } from '@palmtill/domain';
+import { min } from 'date-fns/min';
 import { withTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
@@ -50,6 +51,7 @@ export async function sendStockTransfer(dependencies, actor, input) {
 /** The owner may receive a transfer with either of its stores selected. */
 export async function receiveStockTransfer(dependencies, actor, input) {
   const now = dependencies.clock.now();
+  const receivedAt = min([now, parseInput(stockTransferReceiptSchema, input).receivedAt ?? now]);
 
   await withTransaction(dependencies.pool, async (db) => {
     const transfer = await lockExistingTransfer(db, actor.storeId, input.id);
@@ -64,7 +66,7 @@ export async function receiveStockTransfer(dependencies, actor, input) {
 
     await closeTransfer(db, transfer.id, { status: 'received', now });
     await updateReceivedQuantities(db, transfer.id, lines);
-    await addReceivedGoods(db, { transfer, userId: actor.userId, now }, lines);
+    await addReceivedGoods(db, { transfer, userId: actor.userId, receivedAt, now }, lines);
   });
   return getStockTransfer(dependencies, actor, input.id);
 }

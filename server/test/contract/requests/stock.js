@@ -20,7 +20,12 @@ export function buildStockRequests({ ids, newIds }) {
       listPurchases: { query: { cursor: ids.purchase } },
       listPurchaseSuggestions: {},
       postPurchase: {
-        body: { id: newIds.purchase, supplierId: ids.supplier, lines: [{ ...line, unitCost: 30 }] },
+        body: {
+          id: newIds.purchase,
+          supplierId: ids.supplier,
+          receivedAt: TEST_START_TIME,
+          lines: [{ ...line, unitCost: 30 }],
+        },
       },
       getPurchase: { id: ids.purchase },
       reversePurchase: { id: ids.purchase },
@@ -36,7 +41,10 @@ export function buildStockRequests({ ids, newIds }) {
       cancelStockTransfer: { id: ids.outgoingTransfer, body: { isReturned: true } },
       receiveStockTransfer: {
         id: ids.incomingTransfer,
-        body: { lines: [{ productId: ids.branchProduct, receivedQty: 3 }] },
+        body: {
+          receivedAt: TEST_START_TIME,
+          lines: [{ productId: ids.branchProduct, receivedQty: 3 }],
+        },
       },
     },
   };

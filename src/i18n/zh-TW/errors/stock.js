@@ -6,7 +6,7 @@ export default {
   STOCK_DRAFT_FULL: '一張單據最多 {{maxLineCount, number}} 項商品，請先完成這張。',
   STOCK_DOCUMENT_ALREADY_POSTED:
     '先前送出的內容已經入帳，但不含這次的修改。再次確認前，請先查看紀錄。',
-  PURCHASE_ALREADY_REPLACED: '這張進貨單已經更正過，請捨棄草稿並查看紀錄。',
+  PURCHASE_ALREADY_REPLACED: '這張進貨單已經更正過，請放棄草稿並查看紀錄。',
   SUPPLIER_NAME_TAKEN: '已經有同名的供應商。',
   SUPPLIER_UNAVAILABLE: '這個供應商已被刪除，請改選其他供應商或不指定。',
   TRANSFER_DESTINATION_INVALID: '請選擇你名下的其他商店。',

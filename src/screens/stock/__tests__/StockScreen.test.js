@@ -138,6 +138,28 @@ describe('purchase draft', () => {
     ]);
   });
 
+  test('Already counted dates the delivery before the last count', async () => {
+    const { user, fakeApi, tea } = await openStock();
+    const count = {
+      ...DOCUMENT,
+      startedAt: '2027-01-08T04:00:00Z',
+      categoryName: null,
+      differenceCost: 0,
+    };
+    respondWithDocument(fakeApi, '/stock-counts', count);
+    fakeApi.refuse('POST /purchases', { status: 500, code: 'INTERNAL_ERROR' });
+    await pressButtons(user, ['New purchase', 'Scan']);
+    await scanCode(tea.barcode);
+    await pressButtons(user, ['Done', /^Receive/]);
+
+    await user.press(screen.getByRole('checkbox', { name: /^Already counted/ }));
+    await pressButton(user, 'Confirm');
+
+    expect(fakeApi.getRequests('POST /purchases')[0].body.receivedAt).toBe(
+      '2027-01-08T03:55:00.000Z',
+    );
+  });
+
   test('a line without a cost asks for it instead of confirming', async () => {
     const { user } = await openTeaPurchase({ unitCost: null });
 
