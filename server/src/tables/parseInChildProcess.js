@@ -8,7 +8,7 @@ const TIMEOUT_MS = 30_000;
 export function parseInChildProcess(request) {
   return new Promise((resolve, reject) => {
     const parser = fork(PARSER_URL, {
-      execArgv: [`--max-old-space-size=${HEAP_LIMIT_MB}`],
+      execArgv: ['--preserve-symlinks', `--max-old-space-size=${HEAP_LIMIT_MB}`],
       env: {},
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],

@@ -10,6 +10,8 @@ import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { ProductAvatar } from './ProductAvatar';
 import { StockBadge } from './StockBadge';
 
+const MAX_LARGE_FIGURE_LENGTH = 6;
+
 /** In a `List`, give it the product's `key`, so that a recycled row does not stay open. */
 export function DeletableProductRow({ onDelete, ...rowProps }) {
   const { t } = useTranslation();
@@ -58,7 +60,11 @@ export function ProductRow({ product, caption, disabled, onPress, onAdjustStock 
           style={styles.stock}
         >
           <StockBadge product={product} />
-          <Text variant="figureLarge" align="right" style={styles.figure}>
+          <Text
+            variant={stock.length > MAX_LARGE_FIGURE_LENGTH ? 'figure' : 'figureLarge'}
+            align="right"
+            style={styles.figure}
+          >
             {stock}
           </Text>
         </Touchable>
