@@ -1,6 +1,8 @@
-import { getButton, getField, getText, openMenuEntry, setDevSwitch } from './support/app';
+import { randomUUID } from 'node:crypto';
+import { getButton, getField, getText, openMenuEntry, setDevSwitch, signIn } from './support/app';
 import { openTeaCheckout, sellTea } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { findPrintedSlips, pairFromPrompt } from './support/printing';
 
 test('closing a shift sends its queued sale, and shows the cash difference', async ({
   page,
@@ -28,4 +30,20 @@ test('closing a shift sends its queued sale, and shows the cash difference', asy
 
   await expect(getText(page, /^Expected cash\$970$/)).toBeVisible();
   await expect(getText(page, '$5 short')).toBeVisible();
+});
+
+test("a closed shift's slip is printed", async ({ page, owner }) => {
+  const shift = await owner.api.post('/shifts', { id: randomUUID(), openingFloat: 1000 });
+  await owner.api.post(`/shifts/${shift.id}/close`, { countedCash: 980 });
+  await signIn(page, owner.account);
+  await openMenuEntry(page, 'Shift');
+  await getButton(page, /\$20 short/).click();
+  await getButton(page, 'Print slip').click();
+  await pairFromPrompt(page);
+
+  await getButton(page, 'Print slip').click();
+
+  await expect(
+    await findPrintedSlips(page, /Shift report.*Cash difference\s+-\$20/s),
+  ).toBeVisible();
 });
