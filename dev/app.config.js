@@ -13,5 +13,5 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
   web: { favicon: resolveAsset('assets/splash-icon.png') },
-  extra: { apiPort: Number(process.env.PORT ?? 3000) },
+  extra: {},
 };

@@ -12,7 +12,11 @@ if (!existsSync(path.join(PROJECT_DIRECTORY, 'server/node_modules'))) {
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run dev --silent --prefix server' },
-    { name: 'expo', command: 'expo start dev --dev-client --web', env: EXPO_ENVIRONMENT },
+    {
+      name: 'expo',
+      command: 'expo start dev --dev-client --web',
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: process.env.PORT },
+    },
   ],
   // Raw output gives Expo the terminal, which it needs for its QR code and keyboard commands.
   {
