@@ -3,6 +3,7 @@ import { test } from './support/fixtures';
 import { createSupplier, openStock, postCount, postPurchase, pressRow } from './support/stock';
 
 test('A first purchase', async ({ page, shop, scene }) => {
+  await postCount(shop);
   await openStock(page, scene, shop.account);
   for (const list of ['suppliers', 'purchases']) {
     await scene.captureQueryStates(list, `/${list}`, () => scene.pressButton(`${list}.title`));
@@ -47,7 +48,6 @@ test('Suppliers and posted purchases', async ({ page, shop, shopData, scene }) =
   await shop.api.post(`/purchases/${wrongPurchase.id}/reverse`);
   const note = shopData.selectText('Delivery slip A-2041', '送貨單 A-2041', 200);
   await postPurchase(shop, { supplierId: supplier.id, note });
-  await postCount(shop);
   await openStock(page, scene, shop.account);
 
   await scene.pressButton('suppliers.title');
@@ -73,7 +73,6 @@ test('Suppliers and posted purchases', async ({ page, shop, shopData, scene }) =
   await scene.pressButton('purchases.correct');
   await scene.capturePicture('purchase-form-correction');
   await pressRow(page, scene.t('purchases.correction.post'));
-  await scene.waitForText('stockCounts.alreadyCounted');
   await scene.capturePicture('purchase-form-correction-confirm');
   await scene.pressButton('common.cancel');
   await pressRow(page, supplier.name);

@@ -83,11 +83,13 @@ export function PurchaseFormScreen({ navigation }) {
         onClose={() => setIsConfirming(false)}
       >
         <HeroAmount amount={cost} align="center" />
-        <AlreadyCountedRow
-          recentCount={recentCount}
-          receivedAt={receivedAt}
-          onChange={setReceivedAt}
-        />
+        {!draft.replacedPurchaseId && (
+          <AlreadyCountedRow
+            recentCount={recentCount}
+            receivedAt={receivedAt}
+            onChange={setReceivedAt}
+          />
+        )}
       </PostingDialog>
     </DraftScreen>
   );
