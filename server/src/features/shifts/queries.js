@@ -24,6 +24,17 @@ export async function findOpenShiftId(db, { storeId, userId, deviceId }) {
   return shift?.id ?? null;
 }
 
+/** Lists the store's open shifts, newest first. */
+export function listOpenShifts(db, storeId) {
+  return queryRows(
+    db,
+    `SELECT id, user_id, device_id FROM shifts
+     WHERE store_id = $1 AND closed_at IS NULL
+     ORDER BY opened_at DESC`,
+    [storeId],
+  );
+}
+
 export function listShiftRows(db, actor, { cursor, limit }) {
   return queryRows(
     db,
