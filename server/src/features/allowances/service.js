@@ -5,7 +5,7 @@ import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
 import { addAllowanceToRollups, removeAllowanceFromRollups } from '../invoices/rollupQueries.js';
 import { loadInvoice, lockInvoice } from '../invoices/service.js';
-import { findOpenShiftId } from '../shifts/queries.js';
+import { findRefundShiftId } from '../shifts/refundShift.js';
 import { applyStockMoves } from '../stock/ledger.js';
 import { enqueueUploads } from '../uploads/queries.js';
 import { findAllowanceInvoiceId, insertAllowance, insertAllowanceVoid } from './queries.js';
@@ -52,7 +52,7 @@ export function createAllowance({ pool, clock }, actor, { id, invoiceId, lines }
 
     const errorCode = getAllowanceErrorCode(invoice, lines);
     if (errorCode) throw new ApiError(errorCode);
-    const shiftId = await findOpenShiftId(db, actor);
+    const shiftId = await findRefundShiftId(db, actor, invoice);
     const allowance = {
       ...buildAllowance(invoice, lines),
       id,
@@ -83,7 +83,7 @@ export function voidAllowance({ pool, clock }, actor, input) {
     if (allowance.status === 'voided') throw new ApiError('ALLOWANCE_VOIDED');
 
     const now = clock.now();
-    const shiftId = await findOpenShiftId(db, actor);
+    const shiftId = await findRefundShiftId(db, actor, invoice);
     await insertAllowanceVoid(db, actor, { allowanceId, id, reason, at: now, shiftId });
     await enqueueUploads(db, storeId, [
       { messageType: 'G0501', documentId: allowanceId, invoiceId, documentAt: now },

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors/ApiError.js';
 import { parseInput } from '../../http/parseInput.js';
 import { addVoidToRollups } from '../invoices/rollupQueries.js';
 import { loadInvoice, lockInvoice } from '../invoices/service.js';
-import { findOpenShiftId } from '../shifts/queries.js';
+import { findRefundShiftId } from '../shifts/refundShift.js';
 import { applyStockMoves } from '../stock/ledger.js';
 import { findStore } from '../stores/queries.js';
 import { enqueueUploads } from '../uploads/queries.js';
@@ -34,7 +34,7 @@ export function voidInvoice({ pool, clock }, actor, input) {
 
     const now = clock.now();
     await assertVoidAllowed(db, actor, { invoice, isProofReturned, now });
-    const shiftId = await findOpenShiftId(db, actor);
+    const shiftId = await findRefundShiftId(db, actor, invoice);
     await insertInvoiceVoid(db, actor, { invoiceId, id, reason, at: now, shiftId });
     await enqueueUploads(db, storeId, [
       { messageType: 'F0501', documentId: invoiceId, invoiceId, documentAt: now },
