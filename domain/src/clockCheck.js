@@ -1,4 +1,4 @@
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+export const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 /**
  * Compares the phone's clock with `serverTime`. The server read its clock between `sentAt` and
@@ -18,4 +18,14 @@ export function isClockCorrect(clockCheck, now) {
   // A clock that is slow within the tolerance was already behind the server at the check.
   const earliestTimeMs = serverTimeMs + Math.min(skewMs, 0);
   return Math.abs(skewMs) <= MAX_CLOCK_SKEW_MS && now >= earliestTimeMs;
+}
+
+/** Updates a failed `clockCheck` if setting the clock forward by `adjustmentMs` has corrected it. */
+export function applyClockAdjustment(clockCheck, adjustmentMs) {
+  if (!clockCheck || Math.abs(clockCheck.skewMs) <= MAX_CLOCK_SKEW_MS) return clockCheck;
+  const skewMs = clockCheck.skewMs + adjustmentMs;
+  // A smaller step is more likely a short sleep of the phone than a correction.
+  const isCorrected =
+    Math.abs(adjustmentMs) > MAX_CLOCK_SKEW_MS && Math.abs(skewMs) <= MAX_CLOCK_SKEW_MS;
+  return isCorrected ? { ...clockCheck, skewMs } : clockCheck;
 }

@@ -71,6 +71,13 @@ export function usePrintCount(invoice) {
   return useStore(useServices().queue, (state) => selectPrintCount(state, invoice));
 }
 
+/** Returns the count of this phone's invoice records that cannot be parsed, of any store. */
+export function useDamagedInvoices() {
+  const { queue } = useServices();
+  const damagedCount = useStore(queue, (state) => state.damagedInvoiceKeys.length);
+  return { damagedCount, acknowledgeDamage: queue.acknowledgeDamagedInvoices };
+}
+
 export function useQueueActions() {
   const { queue, sync, recordPrintCount } = useServices();
   return useMemo(

@@ -14,14 +14,14 @@ function useStoreQueryOptions({ queryKey, queryFn, persist = false, enabled = tr
     enabled: hasActiveStore && enabled,
     queryKey: getStoreQueryKey(storeId, queryKey),
     queryFn: async (context) => {
-      await sync.sendDueEntries();
+      await sync.waitForDueEntries();
       return queryFn(getStoreApi(storeId), context);
     },
   };
 }
 
 /**
- * `useQuery` for data of the active store. `queryFn(api, context)` runs after the queue was sent.
+ * `useQuery` for data of the active store. `queryFn(api, context)` waits briefly for the queue.
  * With `persist`, the last result is also available after an offline start.
  */
 export function useStoreQuery(options) {

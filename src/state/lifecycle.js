@@ -9,19 +9,19 @@ function listStoreIds({ stores }) {
 /** Creates the runtime's `start`, which reads storage and never waits for the server, and `stop`. */
 export function createLifecycle(dependencies) {
   const { records, queryClient, session, queue, numberBlocks } = dependencies;
-  const { catalog, cartStore, printer, sync } = dependencies;
+  const { catalog, cartStore, printer, sync, appState } = dependencies;
   let isStopped = false;
   let cleanups = [];
 
   async function loadSavedState() {
     await Promise.all([queue.loadEntries(), cartStore.getState().loadCarts(), printer.start()]);
     const queuedInvoices = queue.getState().entries.flatMap((entry) => entry.invoice ?? []);
-    await numberBlocks.loadBlocks(queuedInvoices);
     // The app can have been killed between a sale's commit and the clearing of its cart.
     for (const { storeId, id } of queuedInvoices) {
       cartStore.getState().discardIssuedCart(storeId, id).catch(ignoreError);
     }
     await session.restoreSession();
+    await numberBlocks.loadBlocks(queuedInvoices);
     await Promise.allSettled(
       listStoreIds(session.getState()).map((storeId) => restoreQueries(dependencies, storeId)),
     );
@@ -45,10 +45,13 @@ export function createLifecycle(dependencies) {
 
   return {
     async start() {
-      isStopped = false;
       await loadSavedState();
       if (isStopped) return;
-      cleanups = [session.subscribe(handleSessionChange), persistQueries(dependencies)];
+      cleanups = [
+        session.subscribe(handleSessionChange),
+        appState.subscribe(numberBlocks.recheckClock),
+        persistQueries(dependencies),
+      ];
       // The first screen does not wait for a large catalog.
       catalog.openStore(session.getState().activeStoreId);
       await sync.start();
@@ -57,6 +60,7 @@ export function createLifecycle(dependencies) {
     stop() {
       isStopped = true;
       sync.stop();
+      records.close();
       cleanups.forEach((cleanUp) => cleanUp());
       queryClient.clear();
     },

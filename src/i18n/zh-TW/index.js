@@ -14,6 +14,7 @@ import printer from './printer';
 import productFiles from './productFiles';
 import products from './products';
 import purchases from './purchases';
+import queue from './queue';
 import reports from './reports';
 import scanner from './scanner';
 import settings from './settings';
@@ -43,6 +44,7 @@ export default {
   productFiles,
   products,
   purchases,
+  queue,
   reports,
   scanner,
   settings,

@@ -23,5 +23,13 @@ export function coalesceCalls(runExclusive, task) {
   };
 }
 
+/** Settles like `promise`, or resolves after `timeoutMs` if that is earlier. */
+export function waitWithTimeout(promise, timeoutMs) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 /** The rejection handler of a best-effort step, whose failure loses no data. */
 export function ignoreError() {}

@@ -52,8 +52,9 @@ export function createInvoiceIssuer(dependencies) {
           commitInvoice(sale, { store, userId, block, now }),
         );
       }
-      // If this write fails, the sender repeats it before it deletes the queue entry.
+      // If these writes fail, the sender repeats them before it deletes the queue entry.
       cartStore.getState().discardIssuedCart(store.id, sale.id).catch(ignoreError);
+      numberBlocks.saveCursors(store.id).catch(ignoreError);
       sync.requestSync();
       return findInvoice();
     });

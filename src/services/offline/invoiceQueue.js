@@ -1,17 +1,15 @@
 import { getRetryDelayMs } from '@palmtill/domain';
 import { createStore } from 'zustand/vanilla';
 import { createMutex, ignoreError } from './concurrency';
+import { createQueueStorage, getEntryKey } from './queueStorage';
 
-const KEY_PREFIX = 'queue:';
 const MAX_SYNCED_INVOICE_COUNT = 500;
-const UNATTEMPTED = { failureCount: 0, retryAtMs: 0, error: null };
 
-function getEntryKey({ type, invoiceId }) {
-  return `${KEY_PREFIX}${type}:${invoiceId}`;
-}
+// `error` is the last attempt's failure. `refusal` outlasts later failures to reach the server.
+const UNATTEMPTED = { failureCount: 0, retryAtMs: 0, error: null, refusal: null };
 
 function createEntry(record) {
-  return { ...record, ...UNATTEMPTED, key: getEntryKey(record) };
+  return { ...UNATTEMPTED, ...record, key: getEntryKey(record) };
 }
 
 /** Returns the store's entries that hold an invoice, oldest first. */
@@ -29,7 +27,13 @@ export function selectPrintCount({ printCounts }, invoice) {
  * invoice and per print count. `syncedInvoices` covers the time between a sync and the next fetch.
  */
 export function createInvoiceQueue({ records, clock }) {
-  const state = createStore(() => ({ entries: [], printCounts: {}, syncedInvoices: [] }));
+  const state = createStore(() => ({
+    entries: [],
+    printCounts: {},
+    syncedInvoices: [],
+    damagedInvoiceKeys: [],
+  }));
+  const storage = createQueueStorage(records);
   // Keeps the removal of a sent print count from deleting a higher count under the same key.
   const runExclusive = createMutex();
 
@@ -45,20 +49,19 @@ export function createInvoiceQueue({ records, clock }) {
     ...state,
 
     async loadEntries() {
-      const entries = (await records.readByPrefix(KEY_PREFIX))
-        .map(([, record]) => createEntry(record))
-        .sort((left, right) => left.sequence - right.sequence);
+      const { savedRecords, damagedInvoiceKeys } = await storage.readQueue();
+      const entries = savedRecords.map(createEntry);
       const printCounts = entries
         .filter((entry) => entry.type === 'printCount')
         .map((entry) => [entry.invoiceId, entry.printCount]);
-      state.setState({ entries, printCounts: Object.fromEntries(printCounts) });
+      state.setState({ entries, printCounts: Object.fromEntries(printCounts), damagedInvoiceKeys });
     },
 
     /** Commits a sale. The invoice exists once this resolves, and does not if it rejects. */
     async addInvoice(invoice) {
       const { id: invoiceId, storeId, userId } = invoice;
       const record = createRecord({ type: 'invoice', invoiceId, storeId, userId, invoice });
-      await records.write(getEntryKey(record), record);
+      await storage.writeInvoice(record);
       state.setState(({ entries }) => ({ entries: [...entries, createEntry(record)] }));
     },
 
@@ -70,15 +73,15 @@ export function createInvoiceQueue({ records, clock }) {
         entries: [...getOtherEntries(entry.key), entry],
         printCounts: { ...printCounts, [entry.invoiceId]: entry.printCount },
       }));
-      return runExclusive(() => records.write(entry.key, record)).catch(ignoreError);
+      return runExclusive(() => storage.writePrintCount(record)).catch(ignoreError);
     },
 
-    async removeInvoice({ key }, storedInvoice) {
-      await records.remove(key);
+    async removeInvoice(entry, storedInvoice) {
+      await storage.removeEntry(entry);
       // Date.now() is the clock of react-query's dataUpdatedAt, which this time is compared with.
       const synced = { invoice: storedInvoice, syncedAtMs: Date.now() };
       state.setState(({ syncedInvoices }) => ({
-        entries: getOtherEntries(key),
+        entries: getOtherEntries(entry.key),
         syncedInvoices: [...syncedInvoices, synced].slice(-MAX_SYNCED_INVOICE_COUNT),
       }));
     },
@@ -86,7 +89,7 @@ export function createInvoiceQueue({ records, clock }) {
     async removePrintCount({ key, invoiceId, printCount }) {
       if (state.getState().printCounts[invoiceId] > printCount) return;
       state.setState({ entries: getOtherEntries(key) });
-      await runExclusive(() => records.remove(key)).catch(ignoreError);
+      await runExclusive(() => storage.removeEntry({ key })).catch(ignoreError);
     },
 
     /** Records `error` on the entries and starts their next backoff interval. */
@@ -99,6 +102,21 @@ export function createInvoiceQueue({ records, clock }) {
         return { ...entry, error, failureCount, retryAtMs: nowMs + getRetryDelayMs(failureCount) };
       });
       state.setState({ entries });
+    },
+
+    /** Marks an invoice as failed until the server stores it. */
+    async recordRefusal({ key, invoiceId }, refusal) {
+      state.setState(({ entries }) => ({
+        entries: entries.map((entry) => (entry.key === key ? { ...entry, refusal } : entry)),
+      }));
+      await storage.writeRefusal(invoiceId, refusal).catch(ignoreError);
+    },
+
+    /** Stops reporting the invoice records that cannot be parsed. Their text stays in storage. */
+    async acknowledgeDamagedInvoices() {
+      const { damagedInvoiceKeys } = state.getState();
+      state.setState({ damagedInvoiceKeys: [] });
+      await Promise.allSettled(damagedInvoiceKeys.map(storage.archiveDamagedRecord));
     },
 
     clearSyncedInvoices: () => state.setState({ syncedInvoices: [] }),

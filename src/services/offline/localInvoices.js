@@ -2,10 +2,8 @@ import { toPendingInvoice } from '@palmtill/domain';
 import { selectInvoiceEntries } from './invoiceQueue';
 
 /** Describes an invoice entry for display. Only a refusal makes it `failed`. */
-export function describeEntry({ invoice, error }) {
-  return error?.kind === 'refused'
-    ? { invoice, status: 'failed', error }
-    : { invoice, status: 'pending', error: null };
+export function describeEntry({ invoice, refusal }) {
+  return { invoice, status: refusal ? 'failed' : 'pending', error: refusal };
 }
 
 /** Completes a queued invoice to the shape of a stored one, plus `isQueued` and `syncError`. */

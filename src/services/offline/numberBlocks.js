@@ -1,11 +1,13 @@
 import {
   advanceBlockCursor,
+  applyClockAdjustment,
   findIssuingBlock,
   getPeriod,
   getSaleReadiness,
 } from '@palmtill/domain';
 import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/ApiError';
+import { createClockAdjustmentMeter } from './clockAdjustment';
 import { createMutex, ignoreError } from './concurrency';
 
 const KEY_PREFIX = 'numbers:';
@@ -31,10 +33,16 @@ export function selectSaleReadiness(state, storeId, now) {
   return getSaleReadiness({ ...selectNumberRecord(state, storeId), clockCheck }, now);
 }
 
+/** Deletes every store's blocks from storage, without returning them. */
+export function removeSavedBlocks(records) {
+  return records.removeByPrefix(KEY_PREFIX);
+}
+
 /** Creates the store of this phone's number blocks. It never waits for the network. */
 export function createNumberBlocks({ records, clock }) {
   const state = createStore(() => ({ recordsByStoreId: {}, clockCheck: null }));
   const runExclusive = createMutex();
+  const measureAdjustmentMs = createClockAdjustmentMeter(clock);
   const getRecord = (storeId) => selectNumberRecord(state.getState(), storeId);
 
   function setRecord(storeId, changes) {
@@ -59,6 +67,13 @@ export function createNumberBlocks({ records, clock }) {
 
   const saveCursors = (storeId) => updateRecord(storeId, () => null);
 
+  async function saveClockCheck(clockCheck) {
+    const isChanged = clockCheck !== state.getState().clockCheck;
+    // Subscribers are notified even without a change, because readiness also depends on the time.
+    state.setState({ clockCheck });
+    if (isChanged) await records.write(CLOCK_CHECK_KEY, clockCheck).catch(ignoreError);
+  }
+
   return {
     ...state,
     getRecord,
@@ -76,11 +91,16 @@ export function createNumberBlocks({ records, clock }) {
 
     /** Applies what the server reported, also if it cannot be saved. */
     async recordServerStatus(storeId, { availabilityByPeriod, clockCheck }) {
-      state.setState({ clockCheck });
+      // `clockCheck` already includes the adjustments so far.
+      measureAdjustmentMs();
       setRecord(storeId, { availabilityByPeriod });
-      await records.write(CLOCK_CHECK_KEY, clockCheck).catch(ignoreError);
+      await saveClockCheck(clockCheck);
       await saveCursors(storeId).catch(ignoreError);
     },
+
+    /** Accepts, without the server, a clock that was corrected since the previous call. */
+    recheckClock: () =>
+      saveClockCheck(applyClockAdjustment(state.getState().clockCheck, measureAdjustmentMs())),
 
     /**
      * Calls `commitInvoice({ block, now })`, which stores an invoice numbered `block.next` and

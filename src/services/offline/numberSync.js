@@ -51,6 +51,7 @@ export function createNumberSync({ session, numberBlocks, getStoreApi, clock, ra
   async function refreshActiveStore() {
     const storeId = session.getState().activeStoreId;
     if (!storeId) return;
+    await numberBlocks.recheckClock();
     await fetchServerStatus(storeId);
     const now = clock.now();
     if (!isClockCorrect(numberBlocks.getState().clockCheck, now)) return;

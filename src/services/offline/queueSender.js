@@ -48,6 +48,7 @@ export function createQueueSender({ session, queue, numberBlocks, cartStore, get
       } catch (error) {
         const canContinue = isEntrySpecific(error);
         queue.recordFailure(canContinue ? [entry] : entries.slice(index), error);
+        if (entry.invoice && error.kind === 'refused') await queue.recordRefusal(entry, error);
         if (!canContinue) break;
       }
     }

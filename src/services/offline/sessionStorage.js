@@ -1,4 +1,5 @@
-import { parseRecord, serializeRecord } from './records';
+import { removeSavedBlocks } from './numberBlocks';
+import { parseRecord, serializeRecord } from './recordFormat';
 
 const INSTALLATION_ID_KEY = 'installationId';
 const PROFILE_KEY = 'session:profile';
@@ -15,13 +16,19 @@ export function createSessionStorage({ records, secureStore, random }) {
       if (storedId) return storedId;
       // The iOS keychain survives a reinstall, but the number blocks of that session do not.
       await secureStore.removeItem(CREDENTIALS_KEY);
+      // The server refuses an invoice that is numbered from another installation's block.
+      await removeSavedBlocks(records);
       const installationId = random.createId();
       await records.write(INSTALLATION_ID_KEY, installationId);
       return installationId;
     },
 
     // Android cannot decrypt the item after a keystore reset. The user then signs in again.
-    readCredentials: () => secureStore.getItem(CREDENTIALS_KEY).then(parseRecord, () => null),
+    readCredentials: () =>
+      secureStore.getItem(CREDENTIALS_KEY).then(
+        (text) => parseRecord(CREDENTIALS_KEY, text),
+        () => null,
+      ),
     writeCredentials: (credentials) =>
       secureStore.setItem(CREDENTIALS_KEY, serializeRecord(credentials)),
     removeCredentials: () => secureStore.removeItem(CREDENTIALS_KEY),

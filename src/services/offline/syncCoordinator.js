@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import { coalesceCalls, createMutex, ignoreError } from './concurrency';
+import { coalesceCalls, createMutex, ignoreError, waitWithTimeout } from './concurrency';
 import { createQueueSender } from './queueSender';
 
 const REFRESH_INTERVAL_MS = 60_000;
+const QUEUE_WAIT_TIMEOUT_MS = 2000;
+const UNKNOWN_OUTCOME_CODES = ['NETWORK_UNAVAILABLE', 'REQUEST_TIMEOUT', 'UNEXPECTED_RESPONSE'];
 
 // The server may have stored such an invoice, and its stock would then count the sale already.
 function hasUnknownOutcome({ invoice, error }) {
-  return Boolean(invoice) && ['network', 'timeout'].includes(error?.kind);
+  return Boolean(invoice) && UNKNOWN_OUTCOME_CODES.includes(error?.code);
 }
 
 /**
@@ -36,10 +38,16 @@ export function createSyncCoordinator(dependencies) {
     retryTimer = setTimeout(() => sendDueEntries().then(scheduleRetry), Math.max(delayMs, 0));
   }
 
+  // Invalidation alone keeps a first fetch that is in flight, whose result can lack a sent invoice.
+  async function refetchQueries() {
+    await queryClient.cancelQueries();
+    await queryClient.invalidateQueries();
+  }
+
   async function sendEntries(isSelected) {
     const sentCount = await sender.sendEntries(isSelected);
     scheduleRetry();
-    if (sentCount > 0) queryClient.invalidateQueries();
+    if (sentCount > 0) refetchQueries();
   }
 
   async function sendDueEntries() {
@@ -86,6 +94,8 @@ export function createSyncCoordinator(dependencies) {
     ...state,
     /** Sends the entries whose backoff has ended. */
     sendDueEntries,
+    /** Like `sendDueEntries`, but a long queue or an unresponsive server delays it by 2 s at most. */
+    waitForDueEntries: () => waitWithTimeout(sendDueEntries(), QUEUE_WAIT_TIMEOUT_MS),
     /** Sends every entry, whatever its backoff. */
     sendAllEntries,
     /** Sends what is due, then refreshes the active store's numbers and catalog. */

@@ -13,7 +13,7 @@ export default {
     'Other phones hold all remaining invoice numbers. Sign out on one of them, or add numbers in E-invoice Management.',
   NO_RESERVED_NUMBERS: 'This phone has no invoice numbers. Connect to the internet to get some.',
   CLOCK_INCORRECT:
-    "This phone's date or time is wrong. Set it to automatic in the phone's settings, then connect to the internet.",
+    "This phone's date or time is wrong. Correct it in the phone's settings. If this message stays, connect to the internet.",
   LAST_BLOCK_WITHHELD: 'The last invoice numbers are kept for a phone that is checking out.',
   RESERVE_LIMIT_REACHED: 'A phone can hold up to {{maxNumberCount}} numbers.',
   NUMBER_NOT_RESERVED: "This invoice number is already used or doesn't belong to this phone.",

@@ -11,7 +11,7 @@ export default {
   NUMBERS_ON_OTHER_DEVICES:
     '剩餘的發票號碼都保留在其他手機。請在其中一支登出，或至「電子發票管理」新增字軌號碼。',
   NO_RESERVED_NUMBERS: '本機沒有保留號碼，請連上網路取得號碼。',
-  CLOCK_INCORRECT: '本機的日期或時間不正確。請在手機設定中開啟自動設定時間，並連上網路。',
+  CLOCK_INCORRECT: '本機的日期或時間不正確。請至手機設定校正時間；若仍顯示此訊息，請連上網路。',
   LAST_BLOCK_WITHHELD: '最後一批發票號碼會留給正在結帳的手機。',
   RESERVE_LIMIT_REACHED: '每支手機最多可保留 {{maxNumberCount}} 個號碼。',
   NUMBER_NOT_RESERVED: '這個發票號碼已使用過，或不是本機保留的號碼。',

@@ -42,6 +42,17 @@ describe('stock', () => {
     expect([...shownStocks]).toEqual([9]);
   });
 
+  test('a stored sale counts once when a proxy answers its retry with 504', async () => {
+    const { fakeApi, phone } = await startShop();
+    fakeApi.dropResponse('POST /invoices', { times: 1 });
+    await phone.sellTea();
+    fakeApi.refuse('POST /invoices', { status: 504 });
+
+    await phone.runtime.sync.retryQueue();
+
+    expect(phone.getTea().stock).toBe(9);
+  });
+
   test('a sale leaves a product without stock tracking unchanged', async () => {
     const fakeApi = createShopApi();
     fakeApi.data.products[0].trackStock = false;

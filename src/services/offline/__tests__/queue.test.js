@@ -74,6 +74,26 @@ describe('delivery', () => {
     ]);
   });
 
+  test('a refused invoice still shows as failed after an offline restart and Retry', async () => {
+    const { phone } = await startShopWithFailedSend(REFUSAL);
+    await phone.setOnline(false);
+    await phone.restartApp();
+
+    await phone.runtime.sync.retryQueue();
+
+    expect(phone.listQueue()).toMatchObject([
+      { status: 'failed', error: { code: 'NUMBER_NOT_RESERVED' } },
+    ]);
+  });
+
+  test('a refused invoice that is stored later leaves no key in storage', async () => {
+    const { phone, invoice } = await startShopWithFailedSend(REFUSAL);
+
+    await phone.restartApp();
+
+    expect(String(await phone.services.storage.getAllKeys())).not.toContain(invoice.id);
+  });
+
   test.each([REFUSAL, { status: 500, code: 'INTERNAL_ERROR' }])(
     'an invoice that gets $status does not block the next one',
     async (refusal) => {
