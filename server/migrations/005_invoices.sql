@@ -138,6 +138,5 @@ CREATE TABLE daily_product_sales (
   product_id uuid NOT NULL REFERENCES products,
   qty bigint NOT NULL,
   sales_total bigint NOT NULL,
-  cost_total bigint NOT NULL,
   PRIMARY KEY (store_id, day, product_id)
 ) WITH (fillfactor = 90);

@@ -37,19 +37,15 @@ function updateInvoiceRollups(db, invoiceIds, { salesFactor, voidFactor }) {
          gross_profit = stored.gross_profit + excluded.gross_profit,
          uncosted_sales_total = stored.uncosted_sales_total + excluded.uncosted_sales_total
      )
-     INSERT INTO daily_product_sales AS stored (
-       store_id, day, product_id, qty, sales_total, cost_total
-     )
-     SELECT store_id, day, product_id,
-       $2 * sum(qty), $2 * sum(discounted_amount), $2 * coalesce(sum(cost), 0)
+     INSERT INTO daily_product_sales AS stored (store_id, day, product_id, qty, sales_total)
+     SELECT store_id, day, product_id, $2 * sum(qty), $2 * sum(discounted_amount)
      FROM lines
      WHERE product_id IS NOT NULL
      GROUP BY store_id, day, product_id
      ORDER BY store_id, day, product_id
      ON CONFLICT (store_id, day, product_id) DO UPDATE SET
        qty = stored.qty + excluded.qty,
-       sales_total = stored.sales_total + excluded.sales_total,
-       cost_total = stored.cost_total + excluded.cost_total`,
+       sales_total = stored.sales_total + excluded.sales_total`,
     [invoiceIds, salesFactor, voidFactor],
   );
 }

@@ -50,22 +50,16 @@ export function getSalesSummary({ pool, clock }, actor, { from, to, queuedInvoic
   }));
 }
 
-export async function getReport({ pool, clock }, actor, { from, to, scope }) {
-  const stores = await listReportStores(pool, actor, scope);
+async function buildReport(db, stores, { from, to }, now) {
   const filter = { storeIds: stores.map((store) => store.id), from, to };
-  const [dailyTotals, hourlyTotals, previousSalesTotal, topProducts, lowStockRows] =
-    await Promise.all([
-      listDailyTotals(pool, filter),
-      listHourlyTotals(pool, filter),
-      sumSales(pool, { ...filter, ...getPreviousRange(filter, clock.now()) }),
-      listTopProducts(pool, filter),
-      listLowStockProducts(pool, filter.storeIds),
-    ]);
+  const dailyTotals = await listDailyTotals(db, filter);
+  const hourlyTotals = await listHourlyTotals(db, filter);
+  const lowStockRows = await listLowStockProducts(db, filter.storeIds);
   const storeSales = groupSales(dailyTotals, 'storeId');
 
   return {
     totals: sumTotals(dailyTotals),
-    previousSalesTotal,
+    previousSalesTotal: await sumSales(db, { ...filter, ...getPreviousRange(filter, now) }),
     days: groupSales(dailyTotals, 'day'),
     hours: groupSales(hourlyTotals, 'hour'),
     paymentMethods: groupSales(hourlyTotals, 'paymentMethod'),
@@ -74,7 +68,7 @@ export async function getReport({ pool, clock }, actor, { from, to, scope }) {
       name,
       salesTotal: storeSales.find((sales) => sales.storeId === id)?.salesTotal ?? 0,
     })),
-    topProducts,
+    topProducts: await listTopProducts(db, filter),
     lowStockProducts: lowStockRows.map(({ id, name, storeName, stock }) => ({
       id,
       name,
@@ -83,4 +77,10 @@ export async function getReport({ pool, clock }, actor, { from, to, scope }) {
     })),
     lowStockCount: lowStockRows[0]?.totalCount ?? 0,
   };
+}
+
+export function getReport({ pool, clock }, actor, query) {
+  return withSnapshot(pool, async (db) =>
+    buildReport(db, await listReportStores(db, actor, query.scope), query, clock.now()),
+  );
 }
