@@ -84,3 +84,13 @@ test('an offline sale that syncs after the close keeps its shift', async () => {
 
   expect((await fetchShift(seller, shift)).report.difference).toBe(0);
 });
+
+test('a sale issued an hour after the close does not change the report', async () => {
+  const { seller, shift } = await createShiftWithSale();
+  await closeTestShift(seller, shift, 1090);
+  server.clock.advance(60 * 60_000);
+
+  await issueInvoice(server, seller, { shiftId: shift.id });
+
+  expect((await fetchShift(seller, shift)).report.difference).toBe(0);
+});

@@ -1,3 +1,4 @@
+import { MAX_CLOCK_SKEW_MS } from '@palmtill/domain';
 import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 // $1 is the store ID. $2 is the only user whose shifts are visible, or null for all users.
@@ -99,12 +100,18 @@ export function listCashMoves(db, shiftIds) {
   );
 }
 
-/** Sums each shift's documents by payment method. A refund uses the method of its invoice. */
+/**
+ * Sums each closed shift's documents by payment method. A refund uses the method of its invoice.
+ * Sales issued after the close are left out: an offline phone keeps naming a shift that the owner
+ * closed from another phone.
+ */
 export function listPaymentTotals(db, storeId, shiftIds) {
   return queryRows(
     db,
     `WITH entries (shift_id, store_id, payment_method, kind, amount) AS (
-       SELECT shift_id, store_id, payment_method, 'sale', total FROM invoices
+       SELECT shift_id, invoices.store_id, payment_method, 'sale', total
+       FROM invoices JOIN shifts ON shifts.id = shift_id
+       WHERE issued_at <= closed_at + $3 * interval '1 millisecond'
        UNION ALL
        SELECT void_records.shift_id, invoices.store_id, payment_method, 'void', total
        FROM void_records JOIN invoices ON invoices.id = invoice_id
@@ -125,7 +132,7 @@ export function listPaymentTotals(db, storeId, shiftIds) {
      FROM entries
      WHERE store_id = $1 AND shift_id = ANY($2)
      GROUP BY shift_id, payment_method`,
-    [storeId, shiftIds],
+    [storeId, shiftIds, MAX_CLOCK_SKEW_MS],
     { prepare: false },
   );
 }
