@@ -1,4 +1,5 @@
 import { getTaipeiDay } from '@palmtill/domain';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSegment } from '../../components/CardSegment';
@@ -14,8 +15,11 @@ import { EInvoiceAlerts } from '../einvoice/EInvoiceAlerts';
 import { InvoiceRow } from '../invoices/InvoiceRow';
 import { RangeControl } from '../reports/RangeControl';
 import { SalesCard } from '../reports/SalesCard';
+import { DamagedInvoicesBanner } from './DamagedInvoicesBanner';
 import { DayHeader } from './DayHeader';
 import { SetupChecklist } from './SetupChecklist';
+
+const PRESETS = ['today', 'week', 'month'];
 
 function HomeListContent({
   summary,
@@ -52,6 +56,7 @@ function HomeListContent({
 
   const header = (
     <>
+      <DamagedInvoicesBanner />
       <EInvoiceAlerts />
       {isOnline && invoiceList.invoices.length > 0 && (
         <ErrorBanner error={summaryError ?? invoiceList.error} onRetry={onRefresh} />

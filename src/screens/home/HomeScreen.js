@@ -10,9 +10,8 @@ import { useInvoiceList } from '../../hooks/useInvoices';
 import { useRefreshWhileFocused } from '../../hooks/useRefreshWhileFocused';
 import { useSalesSummary } from '../../hooks/useReports';
 import { useToday } from '../../hooks/useToday';
+import { HomeList } from './HomeList';
 import { OfflineStrip } from './OfflineStrip';
-
-const PRESETS = ['today', 'week', 'month'];
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
