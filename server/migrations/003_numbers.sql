@@ -22,7 +22,7 @@ CREATE INDEX number_ranges_store_period ON number_ranges (store_id, period);
 CREATE TABLE number_blocks (
   id uuid PRIMARY KEY,
   range_id uuid NOT NULL REFERENCES number_ranges ON DELETE CASCADE,
-  -- NULL for numbers that the server issued itself.
+  -- NULL for numbers that the server issued itself, or withheld after a restore.
   device_id uuid REFERENCES devices,
   start_number integer NOT NULL,
   -- A return shortens the block, to start_number - 1 if it is unused. The empty row stays, so that

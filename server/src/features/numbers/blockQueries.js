@@ -12,6 +12,16 @@ export async function lockPeriodRanges(db, storeId, period) {
   return ranges.map((range) => range.id);
 }
 
+/** Like `lockPeriodRanges`, for every store and every period from `firstPeriod` on. */
+export async function lockRangesFromPeriod(db, firstPeriod) {
+  const ranges = await queryRows(
+    db,
+    `SELECT id FROM number_ranges WHERE period >= $1 ORDER BY id FOR NO KEY UPDATE`,
+    [firstPeriod],
+  );
+  return ranges.map((range) => range.id);
+}
+
 /** Lists the parts of the ranges that no block covers, in the order in which they are used. */
 export function listUnreservedSpans(db, rangeIds) {
   return queryRows(
@@ -86,7 +96,18 @@ export function insertIssuedBlock(db, { rangeId, start, end }, now) {
   );
 }
 
-/** Returns false if the device holds no such unissued number. */
+/** Covers the span with blocks that belong to no device and whose numbers are all unissued. */
+export function insertWithheldBlocks(db, { rangeId, start, end }, now) {
+  return executeStatement(
+    db,
+    `INSERT INTO number_blocks (id, range_id, start_number, end_number, reserved_at)
+     SELECT gen_random_uuid(), $1, block_start, least(block_start + ${NUMBER_BLOCK_SIZE} - 1, $3), $4
+     FROM generate_series($2::int, $3::int, ${NUMBER_BLOCK_SIZE}) block_start`,
+    [rangeId, start, end, now],
+  );
+}
+
+/** Returns false unless the number is unissued, and in the device's block or a withheld one. */
 export async function appendIssuedNumber(db, { storeId, deviceId }, { period, prefix, serial }) {
   // The lower bound on start_number limits the index scan to one block.
   const rowCount = await executeStatement(
@@ -95,7 +116,7 @@ export async function appendIssuedNumber(db, { storeId, deviceId }, { period, pr
      FROM number_ranges ranges
      WHERE ranges.id = blocks.range_id
        AND ranges.store_id = $1 AND ranges.period = $3 AND ranges.prefix = $4
-       AND blocks.device_id = $2
+       AND (blocks.device_id = $2 OR blocks.device_id IS NULL)
        AND blocks.start_number > $5 - ${NUMBER_BLOCK_SIZE}
        AND $5 BETWEEN blocks.start_number AND blocks.end_number
        AND $5 <> ALL (blocks.issued_numbers)`,
