@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
@@ -75,11 +76,20 @@ export function NumberRangeFormScreen({ navigation, route }) {
   const footer = (
     <>
       <ErrorBanner error={mutation.error} />
-      <Button
-        title={t('common.save')}
-        loading={mutation.isPending}
-        onPress={handleSubmit(saveRange)}
-      />
+      <ButtonRow>
+        {!storedRange && (
+          <Button
+            variant="secondary"
+            title={t('einvoice.importFile')}
+            onPress={() => navigation.replace('RangeImport')}
+          />
+        )}
+        <Button
+          title={t('common.save')}
+          loading={mutation.isPending}
+          onPress={handleSubmit(saveRange, sellerForm.showErrors)}
+        />
+      </ButtonRow>
     </>
   );
 

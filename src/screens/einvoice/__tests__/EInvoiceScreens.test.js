@@ -144,6 +144,17 @@ describe('E-invoice Management', () => {
     expect(screen.getByText(/approve olivia@example.com for tax ID 12345675/)).toBeOnTheScreen();
   });
 
+  test('a server failure with nothing cached is shown once', async () => {
+    const fakeApi = createFakeApi();
+    const failure = { status: 503, code: 'SERVICE_UNAVAILABLE' };
+    fakeApi.refuse('GET /uploads/summary', failure);
+    fakeApi.refuse('GET /number-ranges', failure);
+
+    await openManagement({ fakeApi });
+
+    expect(await screen.findAllByText(/^The server is unavailable/)).toHaveLength(1);
+  });
+
   test('Reserve 50 more leaves 100 numbers on this phone', async () => {
     const { user } = await openManagement({ fakeApi: createShopApi() });
 
@@ -173,5 +184,38 @@ describe('E-invoice Management', () => {
     expect(fakeApi.getRequests('PATCH /stores/current')).toMatchObject([
       { body: { qrKey: '6647A889B4B5912BECB5D01065CCD670' } },
     ]);
+  });
+});
+
+describe("a store's first range", () => {
+  async function openRangeForm({ branch } = {}) {
+    const fakeApi = createFakeApi({ store: { registeredName: null, address: null } });
+    if (branch) fakeApi.addStore(branch);
+    const app = await renderApp({ fakeApi });
+    await pressButton(app.user, /^Add invoice numbers/);
+    return app;
+  }
+
+  test('Save marks the empty start number, end number and address at once', async () => {
+    const { user } = await openRangeForm();
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getAllByText('Required')).toHaveLength(3);
+  });
+
+  test('the business details default to those of a branch with the same tax ID', async () => {
+    await openRangeForm({ branch: { registeredName: 'Corner Ltd', address: '1 Yongkang St' } });
+
+    expect(screen.getByLabelText('Registered name')).toHaveDisplayValue('Corner Ltd');
+    expect(screen.getByLabelText('Business address')).toHaveDisplayValue('1 Yongkang St');
+  });
+
+  test('the form leads to the file import', async () => {
+    const { user } = await openRangeForm();
+
+    await pressButton(user, 'Import file');
+
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
   });
 });
