@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { buildInvoice, formatInvoiceNumber, getPeriod } from '@palmtill/domain';
 import { addNumberRange } from '../../support/arrange';
+import { issueInvoice } from '../../support/invoices';
 
 const QR_KEY = '0123456789ABCDEF0123456789ABCDEF';
 const FIRST_BARCODE = 4710000000100;
@@ -23,28 +23,12 @@ async function createProducts(api, { categoryNames, products }) {
 }
 
 /** Sells two, three and one of the first three products, at 10% off, from another phone. */
-async function issueInvoice({ api, account, store, products }, cartOverrides) {
-  const issuedAt = new Date();
-  const block = await api.post('/number-ranges/reserve', {
-    id: randomUUID(),
-    period: getPeriod(issuedAt),
-  });
+function issueShopInvoice(shop, cartOverrides) {
   const lines = [2, 3, 1].map((qty, index) => {
-    const { id, name, price } = products[index];
+    const { id, name, price } = shop.products[index];
     return { productId: id, name, qty, unitPrice: price };
   });
-  const cart = {
-    id: randomUUID(),
-    lines,
-    discount: { type: 'percent', value: 10 },
-    paymentMethod: 'cash',
-    ...cartOverrides,
-  };
-  const number = formatInvoiceNumber(block.prefix, block.start);
-  const context = { store, userId: account.id, number, randomCode: '0042', issuedAt };
-  const invoice = await api.post('/invoices', buildInvoice(cart, context));
-  await api.post(`/number-blocks/${block.id}/return`, { next: block.start + 1 });
-  return invoice;
+  return issueInvoice(shop, { lines, discount: { type: 'percent', value: 10 }, ...cartOverrides });
 }
 
 /** Gives the store of `owner` its name, six products, 1,000 invoice numbers and a QR key. */
@@ -54,5 +38,5 @@ export async function createShop(owner, shopData) {
   await addNumberRange(api, { start: 1000, end: 1999 });
   const [store] = await api.get('/stores');
   const shop = { ...owner, store, products: await createProducts(api, shopData) };
-  return { ...shop, issueInvoice: (cartOverrides) => issueInvoice(shop, cartOverrides) };
+  return { ...shop, issueInvoice: (cartOverrides) => issueShopInvoice(shop, cartOverrides) };
 }
