@@ -1,7 +1,13 @@
 import { MAX_AMOUNT } from './limits.js';
 import { normalizeTypedCode, parseWholeNumber } from './typedText.js';
 
-const NUMBER_SUFFIX_PATTERN = /^(?:[A-Z]{2}\d{8}|\d{1,8})$/;
+const INVOICE_NUMBER_PATTERN = /^[A-Z]{2}[- ]?\d{8}$/;
+const LAST_DIGITS_PATTERN = /^\d{1,8}$/;
+
+/** Whether `code` is a whole invoice number, with or without the hyphen that paper has. */
+export function isInvoiceNumber(code) {
+  return INVOICE_NUMBER_PATTERN.test(code);
+}
 
 /**
  * Returns each reading of a search text: `numberSuffix` (an invoice number or its last digits),
@@ -9,10 +15,10 @@ const NUMBER_SUFFIX_PATTERN = /^(?:[A-Z]{2}\d{8}|\d{1,8})$/;
  */
 export function parseSearchText(text) {
   const code = normalizeTypedCode(text);
-  const unhyphenatedCode = code.replace(/^([A-Z]{2})[- ]/, '$1');
+  const isNumberSuffix = isInvoiceNumber(code) || LAST_DIGITS_PATTERN.test(code);
   const amount = code.startsWith('0') ? null : parseWholeNumber(code);
   return {
-    numberSuffix: NUMBER_SUFFIX_PATTERN.test(unhyphenatedCode) ? unhyphenatedCode : null,
+    numberSuffix: isNumberSuffix ? code.replace(/[- ]/, '') : null,
     total: amount >= 1 && amount <= MAX_AMOUNT ? amount : null,
     code,
   };

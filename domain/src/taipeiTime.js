@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_DATE_RANGE_DAYS } from './limits.js';
 
 /** Taiwan has no daylight saving time, and a named zone would depend on Hermes' `Intl`. */
-export const TAIPEI_OFFSET = '+08:00';
+const TAIPEI_OFFSET = '+08:00';
 
 /** The Republic of China calendar's year is the Gregorian year minus this. */
 export const ROC_YEAR_OFFSET = 1911;

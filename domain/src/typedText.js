@@ -26,7 +26,7 @@ export function parseWholeNumber(text) {
 }
 
 /** Whether `text` has no control character and no code point that PostgreSQL or XML refuses. */
-export function isStorableText(text) {
+function isStorableText(text) {
   return !UNSTORABLE_CHARACTER_PATTERN.test(text);
 }
 

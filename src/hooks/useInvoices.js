@@ -7,81 +7,96 @@ import {
 } from '@palmtill/domain';
 import { useMemo } from 'react';
 import { useApi } from './useApi';
-import { useLocalInvoice, useLocalInvoices } from './useQueue';
-import { useStoreInfiniteQuery, useStoreQuery } from './useStoreQuery';
+import { useLocalInvoices } from './useQueue';
+import { useStorePagedQuery } from './useStorePagedQuery';
 import { useUploadPolling } from './useUploadPolling';
 
-function hasPendingUpload(documents) {
+// Small, so that the second group of the results starts within a short scroll.
+const SEARCH_PAGE_SIZE = 10;
+
+export function hasPendingUpload(documents) {
   return documents.some(({ uploadState }) => uploadState === 'pending');
 }
 
-function compareNewestFirst(a, b) {
-  return a.issuedAt + a.number < b.issuedAt + b.number ? 1 : -1;
+function compareNewestFirst(left, right) {
+  return left.issuedAt + left.number < right.issuedAt + right.number ? 1 : -1;
 }
 
-function matchesFilter(invoice, { from, to, search }) {
-  const day = getTaipeiDay(invoice.issuedAt);
-  const isInRange = !from || (day >= from && day <= to);
-  return isInRange && (!search || matchesInvoiceSearch(invoice, parseSearchText(search)));
-}
-
-function mergeInvoices(pages, localInvoices) {
-  const serverInvoices = pages.flatMap((page) => page.items);
+function mergeInvoices(serverInvoices, localInvoices) {
   const serverIds = new Set(serverInvoices.map((invoice) => invoice.id));
   const missingInvoices = localInvoices.filter((invoice) => !serverIds.has(invoice.id));
   return [...missingInvoices.map(toInvoiceSummary), ...serverInvoices].sort(compareNewestFirst);
 }
 
-/**
- * Lists invoice summaries, newest first: the server's pages merged with this phone's queue.
- * `from` and `to` are Taipei days. Every parameter is optional.
- */
-export function useInvoiceList({ from, to, search, limit }) {
-  const params = { from, to, search: search || undefined, limit };
-  const query = useStoreInfiniteQuery({
+function filterBySearch(invoices, search) {
+  if (!search) return invoices;
+  const parsedSearch = parseSearchText(search);
+  return invoices.filter((invoice) => matchesInvoiceSearch(invoice, parsedSearch));
+}
+
+/** Queries summaries, newest first. `invoices` is the server's pages plus this phone's queue. */
+function useInvoicePages(params, queryOptions) {
+  const query = useStorePagedQuery({
     queryKey: ['invoices', params],
-    queryFn: (api, { pageParam }) => api.invoices.listInvoices({ ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    fetchPage: (api, cursor) => api.invoices.listInvoices({ ...params, cursor }),
     refetchInterval: useUploadPolling(({ pages }) =>
       pages.some((page) => hasPendingUpload(page.items)),
     ),
-    persist: !search,
+    ...queryOptions,
   });
-
   const localInvoices = useLocalInvoices(query.dataUpdatedAt);
-  const invoices = useMemo(() => {
-    const matches = localInvoices.filter((invoice) => matchesFilter(invoice, { from, to, search }));
-    return mergeInvoices(query.data?.pages ?? [], matches);
-  }, [query.data, localInvoices, from, to, search]);
+  const invoices = useMemo(
+    () => mergeInvoices(query.data ?? [], filterBySearch(localInvoices, params.search)),
+    [query.data, localInvoices, params.search],
+  );
+  return { ...query, invoices };
+}
+
+// Not keyed by date, so that one cached list serves every range, also offline past midnight.
+function useLatestInvoices({ enabled }) {
+  return useInvoicePages({}, { enabled, persist: true });
+}
+
+/** Returns the latest summaries as far as this phone knows them, without sending a request. */
+export function useCachedInvoices() {
+  const { invoices, dataUpdatedAt } = useLatestInvoices({ enabled: false });
+  return { invoices, dataUpdatedAt };
+}
+
+/** Lists the summaries of the invoices issued on or after the Taipei day `from`. */
+export function useInvoiceList({ from }) {
+  const query = useLatestInvoices({ enabled: true });
+  const invoices = useMemo(
+    () => query.invoices.filter((invoice) => getTaipeiDay(invoice.issuedAt) >= from),
+    [query.invoices, from],
+  );
 
   function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+    const oldestInvoice = query.data?.at(-1);
+    if (oldestInvoice && getTaipeiDay(oldestInvoice.issuedAt) >= from) query.loadMore();
   }
 
-  const { isPending, error, refetch, hasNextPage, isFetchingNextPage } = query;
-  return { invoices, isPending, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage };
+  const { isPending, error, refetch, isFetchingNextPage } = query;
+  return { invoices, isPending, error, refetch, isFetchingNextPage, fetchNextPage };
 }
 
-/** Loads one invoice from the server, or from this phone while the server does not have it. */
-export function useInvoice(invoiceId) {
-  const localInvoice = useLocalInvoice(invoiceId);
-  const { data, error, isError, refetch } = useStoreQuery({
-    queryKey: ['invoice', invoiceId],
-    queryFn: (api) => api.invoices.getInvoice(invoiceId),
-    enabled: !localInvoice?.isQueued,
-    staleTime: 0,
-    refetchInterval: useUploadPolling((invoice) =>
-      hasPendingUpload([invoice, ...invoice.allowances]),
-    ),
-  });
-  return { data: data ?? localInvoice, error, isError, refetch };
+/**
+ * Lists the summaries that match `search`, or the latest ones if it is empty. Until the server
+ * answers, and if it cannot, `invoices` holds the matches among the cached ones.
+ */
+export function useInvoiceSearch(search) {
+  const query = useInvoicePages({ search: search || undefined, limit: SEARCH_PAGE_SIZE });
+  const cache = useCachedInvoices();
+  if (query.data) return query;
+
+  const matches = filterBySearch(cache.invoices, search);
+  return { ...query, invoices: query.isError ? matches : matches.slice(0, SEARCH_PAGE_SIZE) };
 }
 
-/** Returns a function that resolves a result of `parseInvoiceCode` to its invoice, or undefined. */
+/** Returns a function that resolves a result of `parseInvoiceCode` to its summary, or undefined. */
 export function useFindInvoiceByCode() {
   const api = useApi();
-  const localInvoices = useLocalInvoices(0);
+  const cache = useCachedInvoices();
 
   return async function findInvoiceByCode({ number, period, randomCode }) {
     function matchesCode(invoice) {
@@ -92,8 +107,8 @@ export function useFindInvoiceByCode() {
       );
     }
 
-    const localInvoice = localInvoices.find(matchesCode);
-    if (localInvoice) return localInvoice;
+    const cachedInvoice = cache.invoices.find(matchesCode);
+    if (cachedInvoice) return cachedInvoice;
     const page = await api.invoices.listInvoices({ search: number });
     return page.items.find(matchesCode);
   };

@@ -30,6 +30,9 @@ export default {
 
   voidDeadline: 'Can be voided through {{day}}',
   voidedAt: 'Voided on {{time}}',
+  offlineWithCopy: "You're offline. Later changes may be missing.",
+  offlineWithoutCopy:
+    "This invoice's details aren't on this phone. Connect to view, print or correct it.",
   syncFailed: 'Kept on this phone, but not sent',
   uploadFailed: 'The upload to the government failed',
   seeCause: 'See why',

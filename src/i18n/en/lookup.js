@@ -3,7 +3,8 @@ export default {
   placeholder: 'Number, amount, tax ID...',
   groups: { printed: 'Printed', notPrinted: 'Not printed' },
   showOlder: 'Show older invoices',
-  offline: "You're offline. Only invoices saved on this phone are shown.",
+  offline: "You're offline. Only the latest invoices can be found.",
+  offlineNoMatch: 'Nothing found on this phone. Connect to search all invoices.',
   noMatch: 'No invoice found',
   searchHint:
     'Try the last digits of its number, the exact total, a buyer tax ID, a carrier or an order number.',

@@ -29,6 +29,8 @@ export default {
 
   voidDeadline: '{{day}}（含）前可作廢',
   voidedAt: '已於 {{time}} 作廢',
+  offlineWithCopy: '目前離線，可能不是最新狀態。',
+  offlineWithoutCopy: '本機沒有這張發票的明細，連線後即可查看、列印或更正。',
   syncFailed: '已保存在本機，但同步失敗',
   uploadFailed: '上傳財政部失敗',
   seeCause: '查看原因',

@@ -1,4 +1,4 @@
-import { buildAllowance, getAllowableAmount, sumBy } from '@palmtill/domain';
+import { buildAllowance, getAllowableAmount, sumBy, toInvoiceSummary } from '@palmtill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +29,8 @@ export function AllowanceForm({ invoice, mutation }) {
   const ruleMessage = errorCode && t(`errors.${errorCode}`);
   const disabledReason = isOnline ? ruleMessage : t('allowances.needsConnection');
 
-  useSuccessEffect(mutation, () => {
-    toast.showSuccess(t('allowances.issued', { amount }));
+  useSuccessEffect(mutation, (allowance) => {
+    toast.showSuccess(t('allowances.issued', { amount: formatMoney(allowance.amount) }));
     navigation.goBack();
   });
 
@@ -57,7 +57,7 @@ export function AllowanceForm({ invoice, mutation }) {
 
   return (
     <Screen title={t('invoices.allowance')} footer={footer}>
-      <InvoiceSummaryCard invoice={invoice} />
+      <InvoiceSummaryCard summary={toInvoiceSummary(invoice)} />
       <AllowanceLineList
         control={form.control}
         lines={allowableLines}

@@ -1,4 +1,4 @@
-import { getAllowableAmount } from '@palmtill/domain';
+import { getAllowableAmount, toInvoiceSummary } from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -19,16 +19,17 @@ export function AllowanceScreen({ route }) {
 
 function Allowance({ invoice }) {
   const { t } = useTranslation();
-  const mutation = useCreateAllowance(invoice.id);
+  const mutation = useCreateAllowance(invoice);
   const isVoided = invoice.status === 'voided';
   const isAllowable = !isVoided && getAllowableAmount(invoice) > 0;
 
   // The form's own allowance can use up the invoice, and the form must stay mounted to finish.
-  if (isAllowable || !mutation.isIdle)
+  if (isAllowable || mutation.isPending || mutation.data) {
     return <AllowanceForm invoice={invoice} mutation={mutation} />;
+  }
   return (
     <Screen title={t('invoices.allowance')}>
-      <InvoiceSummaryCard invoice={invoice} />
+      <InvoiceSummaryCard summary={toInvoiceSummary(invoice)} />
       <EmptyState
         icon="lock-closed-outline"
         tone="warning"

@@ -35,7 +35,11 @@ export function AllowanceSection({ invoice, printing }) {
         />
       ))}
       {Boolean(allowanceToVoid) && (
-        <VoidAllowanceDialog allowance={allowanceToVoid} onClose={() => setAllowanceToVoid(null)} />
+        <VoidAllowanceDialog
+          invoice={invoice}
+          allowance={allowanceToVoid}
+          onClose={() => setAllowanceToVoid(null)}
+        />
       )}
     </Section>
   );

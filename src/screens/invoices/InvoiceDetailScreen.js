@@ -11,6 +11,7 @@ import { InvoiceActions } from './InvoiceActions';
 import { InvoiceBanners } from './InvoiceBanners';
 import { InvoiceFieldsCard } from './InvoiceFieldsCard';
 import { InvoiceLoader } from './InvoiceLoader';
+import { LoadErrorBanner } from './LoadErrors';
 import { ReceiptCard } from './ReceiptCard';
 import { useVoidErrorCode } from './useVoidErrorCode';
 
@@ -19,12 +20,12 @@ export function InvoiceDetailScreen({ route }) {
 
   return (
     <InvoiceLoader invoiceId={route.params.invoiceId} title={t('invoices.title')}>
-      {(invoice, refetch) => <InvoiceDetail invoice={invoice} onRefresh={refetch} />}
+      {(invoice, query) => <InvoiceDetail invoice={invoice} query={query} />}
     </InvoiceLoader>
   );
 }
 
-function InvoiceDetail({ invoice, onRefresh }) {
+function InvoiceDetail({ invoice, query }) {
   const { t } = useTranslation();
   const printing = usePrinting();
   const isOwner = useIsOwner();
@@ -41,8 +42,9 @@ function InvoiceDetail({ invoice, onRefresh }) {
       title={t('invoices.title')}
       actions={invoice.status === 'issued' ? [shareAction] : []}
       footer={hasActions && <InvoiceActions invoice={invoice} printing={printing} />}
-      onRefresh={onRefresh}
+      onRefresh={query.refetch}
     >
+      <LoadErrorBanner query={query} offlineMessage={t('invoices.offlineWithCopy')} />
       <InvoiceBanners invoice={invoice} />
       <ReceiptCard invoice={invoice} />
       {invoice.allowances.length > 0 && <AllowanceSection invoice={invoice} printing={printing} />}

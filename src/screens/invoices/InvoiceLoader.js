@@ -1,15 +1,27 @@
-import { QueryState } from '../../components/QueryState';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { useInvoice } from '../../hooks/useInvoices';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useInvoice } from '../../hooks/useInvoice';
+import { InvoiceSummaryCard } from './InvoiceSummaryCard';
+import { LoadErrorState } from './LoadErrors';
 
-/** Renders `children(invoice, refetch)`, and a loading or error screen until there is an invoice. */
+/** Renders `children(invoice, query)`, and a loading or error screen until there is an invoice. */
 export function InvoiceLoader({ invoiceId, title, children }) {
+  const { t } = useTranslation();
   const query = useInvoice(invoiceId);
 
-  if (query.data) return children(query.data, query.refetch);
+  if (query.data) return children(query.data, query);
+  if (!query.error) {
+    return (
+      <Screen title={title}>
+        <SkeletonRows />
+      </Screen>
+    );
+  }
   return (
     <Screen title={title}>
-      <QueryState query={query} />
+      {Boolean(query.summary) && <InvoiceSummaryCard summary={query.summary} />}
+      <LoadErrorState query={query} offlineMessage={t('invoices.offlineWithoutCopy')} />
     </Screen>
   );
 }

@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { ErrorState } from '../../components/ErrorState';
 import { List } from '../../components/List';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
-import { useInvoiceList } from '../../hooks/useInvoices';
+import { useInvoiceSearch } from '../../hooks/useInvoices';
 import { useQueueActions } from '../../hooks/useQueue';
 import { InvoiceRow } from './InvoiceRow';
-
-// Small, so that the second group starts within a short scroll.
-const PAGE_SIZE = 10;
+import { LoadErrorBanner, LoadErrorState } from './LoadErrors';
 
 function buildGroupRows(group, invoices) {
   const invoiceRows = invoices.map((invoice, index) => ({
@@ -40,8 +35,8 @@ function buildRows(invoices, getPrintCount) {
 export function InvoiceLookupResults({ search, onPressInvoice }) {
   const { t } = useTranslation();
   const { getPrintCount } = useQueueActions();
-  const list = useInvoiceList({ search, limit: PAGE_SIZE });
-  const rows = buildRows(list.invoices, getPrintCount);
+  const query = useInvoiceSearch(search);
+  const rows = buildRows(query.invoices, getPrintCount);
 
   function renderRow({ item, index }) {
     if (item.type === 'heading') {
@@ -58,13 +53,14 @@ export function InvoiceLookupResults({ search, onPressInvoice }) {
     );
   }
 
+  const errorBanner = <LoadErrorBanner query={query} offlineMessage={t('lookup.offline')} />;
   const nextPageButton = (
     <Button
       compact
       variant="neutral"
       title={t('lookup.showOlder')}
-      loading={list.isFetchingNextPage}
-      onPress={list.fetchNextPage}
+      loading={query.isFetchingNextPage}
+      onPress={query.loadMore}
     />
   );
 
@@ -75,27 +71,21 @@ export function InvoiceLookupResults({ search, onPressInvoice }) {
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      header={rows.length > 0 && Boolean(list.error) && <PartialResultsBanner list={list} />}
-      footer={list.hasNextPage && nextPageButton}
-      empty={<EmptyResults list={list} search={search} />}
-      onRefresh={list.refetch}
+      header={rows.length > 0 && Boolean(query.error) && errorBanner}
+      footer={query.hasNextPage && nextPageButton}
+      empty={<EmptyResults query={query} search={search} />}
+      onRefresh={query.refetch}
     />
   );
 }
 
-function PartialResultsBanner({ list }) {
+function EmptyResults({ query, search }) {
   const { t } = useTranslation();
 
-  if (list.error.kind !== 'network')
-    return <ErrorBanner error={list.error} onRetry={list.refetch} />;
-  return <Banner tone="warning" icon="cloud-offline-outline" message={t('lookup.offline')} />;
-}
-
-function EmptyResults({ list, search }) {
-  const { t } = useTranslation();
-
-  if (list.error) return <ErrorState error={list.error} onRetry={list.refetch} />;
-  if (list.isPending) return <SkeletonRows />;
+  if (query.error) {
+    return <LoadErrorState query={query} offlineMessage={t('lookup.offlineNoMatch')} />;
+  }
+  if (query.isPending) return <SkeletonRows />;
   if (search) {
     return (
       <EmptyState

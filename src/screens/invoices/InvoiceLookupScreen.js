@@ -40,7 +40,7 @@ export function InvoiceLookupScreen({ navigation }) {
       <InvoiceScannerSheet
         visible={isScanning}
         onInvoice={openInvoice}
-        onCarrier={setSearchText}
+        onSearch={setSearchText}
         onClose={() => setIsScanning(false)}
       />
     </Screen>

@@ -1,6 +1,8 @@
 import {
   getCarrierType,
+  isInvoiceNumber,
   isRightQrCode,
+  normalizeTypedCode,
   parseInvoiceCode,
   parseSellerTaxId,
 } from '@palmtill/domain';
@@ -14,8 +16,11 @@ function rejectCode(message) {
   return { status: 'rejected', message };
 }
 
-/** Scans a proof's barcode or left QR code, or the carrier of a customer who has no paper. */
-export function InvoiceScannerSheet({ visible, onInvoice, onCarrier, onClose }) {
+/**
+ * Scans a proof's barcode or left QR code. The carrier of a customer who has no paper, and a typed
+ * invoice number, go to `onSearch`.
+ */
+export function InvoiceScannerSheet({ visible, onInvoice, onSearch, onClose }) {
   const { t } = useTranslation();
   const store = useActiveStore();
   const getErrorMessage = useErrorMessage();
@@ -29,7 +34,8 @@ export function InvoiceScannerSheet({ visible, onInvoice, onCarrier, onClose }) 
 
   async function handleCode(text) {
     if (isRightQrCode(text)) return { status: 'ignored' };
-    if (getCarrierType(text)) return acceptCode(onCarrier, text);
+    const search = normalizeTypedCode(text);
+    if (getCarrierType(search) || isInvoiceNumber(search)) return acceptCode(onSearch, search);
 
     const code = parseInvoiceCode(text);
     if (!code) return rejectCode(t('lookup.notInvoiceCode'));
@@ -41,7 +47,8 @@ export function InvoiceScannerSheet({ visible, onInvoice, onCarrier, onClose }) 
       if (invoice) return acceptCode(onInvoice, invoice);
       return rejectCode(t('lookup.notIssuedHere', { number: code.number }));
     } catch (error) {
-      return rejectCode(getErrorMessage(error));
+      const isOffline = error.kind === 'network';
+      return rejectCode(isOffline ? t('lookup.offlineNoMatch') : getErrorMessage(error));
     }
   }
 

@@ -1,11 +1,10 @@
-import { toInvoiceSummary } from '@palmtill/domain';
 import { Card } from '../../components/Card';
 import { InvoiceRow } from './InvoiceRow';
 
-export function InvoiceSummaryCard({ invoice }) {
+export function InvoiceSummaryCard({ summary }) {
   return (
     <Card accessible padded={false}>
-      <InvoiceRow showsDate invoice={toInvoiceSummary(invoice)} />
+      <InvoiceRow showsDate invoice={summary} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { requiresProofReturn } from '@palmtill/domain';
+import { requiresProofReturn, toInvoiceSummary } from '@palmtill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,9 +44,9 @@ export function VoidInvoiceForm({ invoice, mutation }) {
   const isProofMissing = isProofPrinted && !isProofReturned;
   const disabledReasonKey = getDisabledReasonKey({ isOnline, hasReason, isProofMissing });
 
-  useSuccessEffect(mutation, (voidedInvoice) => {
+  useSuccessEffect(mutation, () => {
     toast.showSuccess(t('voids.voided', { number: invoice.number }));
-    if (action === 'reissue') reissueInvoice(voidedInvoice);
+    if (action === 'reissue') reissueInvoice(invoice);
     else navigation.goBack();
   });
 
@@ -66,7 +66,7 @@ export function VoidInvoiceForm({ invoice, mutation }) {
         />
       }
     >
-      <InvoiceSummaryCard invoice={invoice} />
+      <InvoiceSummaryCard summary={toInvoiceSummary(invoice)} />
       <Card>
         <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
       </Card>

@@ -1,4 +1,4 @@
-import { getAllowableAmount } from '@palmtill/domain';
+import { getAllowableAmount, toInvoiceSummary } from '@palmtill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -22,11 +22,11 @@ export function VoidInvoiceScreen({ route }) {
 }
 
 function VoidInvoice({ invoice }) {
-  const mutation = useVoidInvoice(invoice.id);
+  const mutation = useVoidInvoice(invoice);
   const errorCode = useVoidErrorCode(invoice);
 
   // The form's own void also changes the invoice, and the form must stay mounted to finish.
-  if (errorCode && !mutation.isPending && !mutation.isSuccess) {
+  if (errorCode && !mutation.isPending && !mutation.data) {
     return <VoidRefusal invoice={invoice} errorCode={errorCode} />;
   }
   return <VoidInvoiceForm invoice={invoice} mutation={mutation} />;
@@ -48,7 +48,7 @@ function VoidRefusal({ invoice, errorCode }) {
 
   return (
     <Screen title={t('voids.title')} footer={canGiveAllowance && allowanceButton}>
-      <InvoiceSummaryCard invoice={invoice} />
+      <InvoiceSummaryCard summary={toInvoiceSummary(invoice)} />
       <EmptyState
         icon="lock-closed-outline"
         tone="warning"

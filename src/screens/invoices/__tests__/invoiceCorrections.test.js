@@ -9,10 +9,17 @@ import {
 import { holdConfirmButton, openConfirmStep } from '../../checkout/__tests__/checkoutSteps';
 
 const DECEMBER_SALE_TIME = '2026-12-20T06:00:00Z';
+// Longer than the request timeout.
+const FAILURE_DELAY_MS = 20_000;
+
+async function pressButtons(user, names) {
+  for (const name of names) await pressButton(user, name);
+}
 
 async function openInvoiceDetail({ invoiceFields, ...fakeApiOptions } = {}) {
   const fakeApi = createFakeApi(fakeApiOptions);
   const invoice = fakeApi.addInvoice(invoiceFields);
+  fakeApi.addNumberRange({ prefix: 'CD' });
   const app = await renderApp({ fakeApi });
   if (invoiceFields?.issuedAt) await pressButton(app.user, /^Find/);
   await pressButton(app.user, /^AB00000001/);
@@ -22,6 +29,16 @@ async function openInvoiceDetail({ invoiceFields, ...fakeApiOptions } = {}) {
 async function openForm(buttonName, options) {
   const app = await openInvoiceDetail(options);
   await pressButton(app.user, buttonName);
+  return app;
+}
+
+/** Confirms an allowance of 45 that the server stores without the phone learning of it. */
+async function interruptAllowance() {
+  const app = await openForm('Allowance');
+  app.fakeApi.dropResponse('*');
+  await pressButtons(app.user, ['Increase Tea', /^Issue allowance/, 'Confirm']);
+  await advanceTime(FAILURE_DELAY_MS);
+  app.fakeApi.clearFaults();
   return app;
 }
 
@@ -59,12 +76,22 @@ test('voiding an invoice that is still queued sends the invoice first', async ()
   fakeApi.refuse('POST /invoices', { status: 503, code: 'SERVICE_UNAVAILABLE' });
   await holdConfirmButton(user);
   await openMenuEntry(user, 'Home');
-  for (const name of [/^AB00000001/, 'Void', 'Wrong items', 'Void']) await pressButton(user, name);
+  await pressButtons(user, [/^AB00000001/, 'Void', 'Wrong items', 'Void']);
   fakeApi.clearFaults();
 
   await pressButton(user, 'Void invoice');
 
   expect(fakeApi.data.invoices).toMatchObject([{ number: 'AB00000001', status: 'voided' }]);
+});
+
+test('"Void and reissue" refills the cart although the response is lost', async () => {
+  const { user, fakeApi } = await openForm('Void');
+  fakeApi.dropResponse('POST /invoices/{id}/void');
+
+  await pressButtons(user, ['Wrong items', 'Void and reissue', 'Void invoice']);
+  await advanceTime(FAILURE_DELAY_MS);
+
+  expect(screen.getByRole('button', { name: 'Increase Tea' })).toBeOnTheScreen();
 });
 
 test('offline, the void form says that it needs a connection', async () => {
@@ -119,19 +146,32 @@ test('a fractional refund is refused beside its field', async () => {
   expect(screen.getByRole('button', { name: /^Issue allowance/ })).toBeDisabled();
 });
 
-test('confirming an allowance again after a lost response refunds once', async () => {
-  const { user, fakeApi, invoice } = await openForm('Allowance');
+test('an allowance whose response is lost succeeds once the refetched invoice has it', async () => {
+  const { user, fakeApi } = await openForm('Allowance');
   fakeApi.dropResponse('POST /invoices/{id}/allowances');
-  await pressButton(user, 'Increase Tea');
-  await pressButton(user, /^Issue allowance/);
-  await pressButton(user, 'Confirm');
-  await advanceTime(20_000);
-  fakeApi.clearFaults();
+
+  await pressButtons(user, ['Increase Tea', /^Issue allowance/, 'Confirm']);
+  await advanceTime(FAILURE_DELAY_MS);
+
+  expect(screen.getByText('Refunded')).toBeOnTheScreen();
+});
+
+test('confirming an allowance again after a lost response refunds once', async () => {
+  const { user, invoice } = await interruptAllowance();
 
   await pressButton(user, 'Confirm');
 
   expect(screen.getByText('Allowance of $45 issued')).toBeOnTheScreen();
   expect(invoice.allowances).toHaveLength(1);
+});
+
+test('an allowance that is edited after a lost response reports the stored amount', async () => {
+  const { user, fakeApi } = await interruptAllowance();
+  fakeApi.refuse('POST /invoices/{id}/allowances', { status: 409, code: 'ID_CONFLICT' });
+
+  await pressButtons(user, ['Cancel', 'Increase Tea', /^Issue allowance/, 'Confirm', 'Cancel']);
+
+  expect(screen.getByText('Allowance of $45 issued')).toBeOnTheScreen();
 });
 
 test('"Return everything" includes the lines that are not shown yet', async () => {
