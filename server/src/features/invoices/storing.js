@@ -64,8 +64,9 @@ function toStockMoves({ id, lines, userId, issuedAt }) {
 export async function storeInvoices(db, actor, invoices, now, claimNumber) {
   const { storeId } = actor;
   for (const invoice of invoices) assertValidInvoice(actor, invoice);
-  if (new Set(invoices.map(({ id }) => id)).size < invoices.length)
+  if (new Set(invoices.map(({ id }) => id)).size < invoices.length) {
     throw new ApiError('ID_CONFLICT');
+  }
 
   const newInvoices = await insertNewInvoices(db, storeId, invoices);
   if (newInvoices.length === 0) return [];
