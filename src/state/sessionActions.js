@@ -1,5 +1,17 @@
-import { ignoreError } from '../services/offline/concurrency';
+import { ignoreError, waitWithTimeout } from '../services/offline/concurrency';
 import { selectInvoiceEntries } from '../services/offline/invoiceQueue';
+
+const SEND_PROGRESS_TIMEOUT_MS = 15_000;
+
+/** Waits for `sendPromise` until it resolves or the queue has not shrunk for 15 seconds. */
+async function waitWhileQueueShrinks(queue, sendPromise) {
+  const countEntries = () => queue.getState().entries.length;
+  let previousCount;
+  do {
+    previousCount = countEntries();
+    await waitWithTimeout(sendPromise, SEND_PROGRESS_TIMEOUT_MS);
+  } while (countEntries() < previousCount);
+}
 
 /** Exchanges a Google ID token for a session, then sends what earlier sessions left in the queue. */
 export async function signIn({ api, session, sync }, credentials) {
@@ -16,7 +28,7 @@ export async function signOut({ api, session, sync, queue, numberSync }) {
     await session.endSession();
     return;
   }
-  await sync.sendAllEntries();
+  await waitWhileQueueShrinks(queue, sync.sendAllEntries());
   const syncedStoreIds = session
     .getState()
     .stores.map((store) => store.id)

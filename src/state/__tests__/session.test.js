@@ -110,6 +110,29 @@ describe('sign-out', () => {
     expect(fakeApi.data.sessions).toEqual([]);
   });
 
+  test('takes 15 seconds with unsent invoices when the server does not answer', async () => {
+    const { fakeApi, phone } = await startShop();
+    fakeApi.delay('POST /invoices', Infinity);
+    await phone.sellTea();
+    await phone.sellTea();
+
+    phone.runtime.signOut();
+    await runBackgroundWork(15_000);
+
+    expect(phone.runtime.session.getState().user).toBeNull();
+  });
+
+  test('waits until a slow server has stored the whole queue', async () => {
+    const { fakeApi, phone } = await startShop();
+    fakeApi.delay('POST /invoices', 10_000);
+    for (let saleIndex = 0; saleIndex < 4; saleIndex += 1) await phone.sellTea();
+
+    phone.runtime.signOut();
+    await runBackgroundWork(MINUTE_MS);
+
+    expect(listStoredNumbers(fakeApi)).toHaveLength(4);
+  });
+
   test('erases all store data except blocks and queue entries', async () => {
     const { phone } = await startSignedOutWithUnsentInvoice();
 
