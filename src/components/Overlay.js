@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { StyleSheet } from 'react-native-unistyles';
 import { FILL_STYLE, spacing, TRANSITION_DURATION_MS } from '../styles/tokens';
+import { OverlayWindow } from './OverlayWindow';
 
 const PANEL_STYLE = { flexShrink: 1 };
 
@@ -23,7 +23,8 @@ export function Overlay({ justify, onClose, children }) {
   }, [progress]);
 
   function handleBackdropPress() {
-    if (Keyboard.isVisible()) {
+    // On Android, React Native's Keyboard observes only the activity's window, not a Modal's.
+    if (KeyboardController.isVisible()) {
       Keyboard.dismiss();
     } else {
       onClose();
@@ -48,22 +49,6 @@ export function Overlay({ justify, onClose, children }) {
         </View>
       </Animated.View>
     </OverlayWindow>
-  );
-}
-
-// iOS presents one Modal at a time, and no share sheet or picker while one is closing.
-// FullWindowOverlay presents no view controller, so it has neither limit. It does cover share
-// sheets and pickers, so close the overlay before opening one.
-function OverlayWindow({ onClose, children }) {
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
-    );
-  }
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      {children}
-    </Modal>
   );
 }
 

@@ -1,16 +1,18 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Column } from './Column';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useAutoFocus } from './useAutoFocus';
 
 /**
  * `onChangeText` must store the text as typed: rewriting it interrupts Chinese input methods
  * while they compose. Normalize on submit instead.
  */
 export function TextField({
+  ref,
   label,
   error,
   hint,
@@ -19,6 +21,7 @@ export function TextField({
   suffix,
   trailing,
   editable = true,
+  autoFocus = false,
   onFocus,
   onBlur,
   style,
@@ -28,6 +31,9 @@ export function TextField({
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const helpText = error || hint;
+  const inputRef = useRef(null);
+  const shouldAutoFocus = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current);
   useAnnouncement(error);
 
   function handleFocus(event) {
@@ -47,6 +53,8 @@ export function TextField({
         {leading}
         {Boolean(prefix) && <Text color="textSecondary">{prefix}</Text>}
         <TextInput
+          ref={inputRef}
+          autoFocus={shouldAutoFocus}
           aria-label={inputProps.accessibilityLabel ?? label}
           accessibilityHint={helpText || undefined}
           editable={editable}
