@@ -3,7 +3,7 @@ import { useErrorMessage } from '../i18n/useErrorMessage';
 import { EmptyState } from './EmptyState';
 
 /** Explains why data could not be loaded: the phone is offline, or the cause of `error`. */
-export function ErrorState({ error, onRetry }) {
+export function ErrorState({ error, offlineMessage, onRetry }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const action = onRetry && { label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() };
@@ -14,7 +14,7 @@ export function ErrorState({ error, onRetry }) {
         icon="cloud-offline-outline"
         tone="warning"
         title={t('common.offlineTitle')}
-        message={t('common.offlineMessage')}
+        message={offlineMessage ?? t('common.offlineMessage')}
         action={action}
       />
     );
