@@ -51,47 +51,49 @@ export function useUnsentShiftEntries(shiftId, status) {
   );
 }
 
-// The next sale must get the right shift even if the refetch after a mutation fails.
-function useCurrentShiftSetter() {
+/**
+ * A write that returns a shift. The result is cached, so that the screens and the next sale have it
+ * even if the refetch fails. `isOpening` makes it the current shift.
+ */
+function useShiftMutation(mutationFn, { isOpening = false } = {}) {
   const { queryClient } = useServices();
-  const queryKey = getStoreQueryKey(useActiveStoreId(), CURRENT_SHIFT_KEY);
-  return (updater) => queryClient.setQueryData(queryKey, updater);
+  const storeId = useActiveStoreId();
+
+  function cacheShift(shift) {
+    const currentKey = getStoreQueryKey(storeId, CURRENT_SHIFT_KEY);
+    queryClient.setQueryData(getStoreQueryKey(storeId, ['shifts', shift.id]), shift);
+    if (isOpening || queryClient.getQueryData(currentKey)?.id === shift.id) {
+      queryClient.setQueryData(currentKey, shift.closedAt ? null : shift);
+    }
+  }
+
+  return useStoreMutation({ mutationFn, invalidates: [SHIFTS_KEY], onSuccess: cacheShift });
 }
 
 export function useOpenShift() {
   const [id] = useState(useServices().random.createId);
-  return useStoreMutation({
-    mutationFn: (api, opening) => api.shifts.openShift({ id, ...opening }),
-    invalidates: [SHIFTS_KEY],
-    onSuccess: useCurrentShiftSetter(),
+  return useShiftMutation((api, opening) => api.shifts.openShift({ id, ...opening }), {
+    isOpening: true,
   });
 }
 
 export function useAddCashMove(shiftId) {
   const [id] = useState(useServices().random.createId);
-  return useStoreMutation({
-    mutationFn: (api, move) => api.shifts.addCashMove(shiftId, { id, ...move }),
-    invalidates: [SHIFTS_KEY],
-  });
+  return useShiftMutation((api, move) => api.shifts.addCashMove(shiftId, { id, ...move }));
 }
 
 /** Sends the shift's queued sales first, and fails if one of them cannot be sent. */
 export function useCloseShift(shiftId) {
   const pendingEntries = useUnsentShiftEntries(shiftId, 'pending');
   const { retryQueue, syncInvoice } = useQueueActions();
-  const setCurrentShift = useCurrentShiftSetter();
 
-  return useStoreMutation({
-    mutationFn: async (api, closing) => {
-      if (pendingEntries.length > 0) {
-        await retryQueue();
-      }
-      for (const { invoice } of pendingEntries) {
-        await syncInvoice(invoice.id);
-      }
-      return api.shifts.closeShift(shiftId, closing);
-    },
-    invalidates: [SHIFTS_KEY],
-    onSuccess: () => setCurrentShift((shift) => (shift?.id === shiftId ? null : shift)),
+  return useShiftMutation(async (api, closing) => {
+    if (pendingEntries.length > 0) {
+      await retryQueue();
+    }
+    for (const { invoice } of pendingEntries) {
+      await syncInvoice(invoice.id);
+    }
+    return api.shifts.closeShift(shiftId, closing);
   });
 }

@@ -2,7 +2,7 @@ export default {
   title: 'Shift',
   emptyTitle: 'No shift is open',
   emptyMessage: 'Open a shift to check the cash drawer when you finish. You can sell without one.',
-  needsConnection: 'Opening and closing a shift need a connection. You can keep selling.',
+  needsConnection: 'Shifts need a connection. You can keep selling.',
   history: 'History',
   open: 'Open',
   balanced: 'Balanced',

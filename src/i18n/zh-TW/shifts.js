@@ -2,7 +2,7 @@ export default {
   title: '交班',
   emptyTitle: '尚未開班',
   emptyMessage: '開班後，交班時就能核對錢櫃現金。不開班也可以結帳。',
-  needsConnection: '開班與交班需要網路，結帳不受影響。',
+  needsConnection: '開班、存取現金與交班需要網路，結帳不受影響。',
   history: '班次紀錄',
   open: '值班中',
   balanced: '帳款相符',

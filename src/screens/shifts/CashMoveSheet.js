@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cashMoveSchema, MAX_CASH_MOVE_REASON_LENGTH } from '@palmtill/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -23,6 +23,7 @@ export function CashMoveSheet({ shiftId, direction, onClose }) {
     resolver: zodResolver(cashMoveSchema),
     defaultValues: { direction, amount: '', reason: '' },
   });
+  const enteredReason = useWatch({ control, name: 'reason' });
   const submitForm = handleSubmit((move) => mutate(move, { onSuccess: onClose }));
   const commonReasons = COMMON_REASON_KEYS[direction].map((key) => t(`shifts.reasons.${key}`));
 
@@ -41,11 +42,13 @@ export function CashMoveSheet({ shiftId, direction, onClose }) {
         label={t('shifts.reason')}
         maxLength={MAX_CASH_MOVE_REASON_LENGTH}
       />
-      <ChipRow>
+      <ChipRow mode="fill">
         {commonReasons.map((reason) => (
           <Chip
             key={reason}
+            compact
             label={reason}
+            selected={reason === enteredReason}
             onPress={() => setValue('reason', reason, { shouldValidate: true })}
           />
         ))}

@@ -15,6 +15,7 @@ import { CashMoveList } from './CashMoveList';
 import { CloseShiftSheet } from './CloseShiftSheet';
 import { listReportSections } from './describeShift';
 import { OpenShiftOverview } from './OpenShiftOverview';
+import { ShiftActionButton } from './ShiftActionButton';
 import { ShiftSummaryCard } from './ShiftSummaryCard';
 
 /** A closed shift's report, or a shift that is still open on another phone. */
@@ -26,7 +27,7 @@ export function ShiftDetailScreen({ route }) {
   const isOpen = query.data?.report === null;
 
   const footer = isOpen ? (
-    <Button title={t('shifts.closeShift')} onPress={() => setIsClosing(true)} />
+    <ShiftActionButton title={t('shifts.closeShift')} onPress={() => setIsClosing(true)} />
   ) : (
     <PrintSlipButton shift={query.data} />
   );

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { FooterHint } from '../../components/FooterHint';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -14,6 +12,7 @@ import { useCurrentShift, useShifts } from '../../hooks/useShifts';
 import { CloseShiftSheet } from './CloseShiftSheet';
 import { OpenShiftOverview } from './OpenShiftOverview';
 import { OpenShiftSheet } from './OpenShiftSheet';
+import { ShiftActionButton } from './ShiftActionButton';
 import { ShiftRow } from './ShiftRow';
 
 export function ShiftScreen({ navigation }) {
@@ -37,14 +36,10 @@ export function ShiftScreen({ navigation }) {
     </>
   );
   const footer = (
-    <>
-      {!isOnline && <FooterHint text={t('shifts.needsConnection')} />}
-      <Button
-        title={t(currentShift ? 'shifts.closeShift' : 'shifts.openShift')}
-        disabled={!isOnline}
-        onPress={() => (currentShift ? setShiftIdToClose(currentShift.id) : setIsOpening(true))}
-      />
-    </>
+    <ShiftActionButton
+      title={t(currentShift ? 'shifts.closeShift' : 'shifts.openShift')}
+      onPress={() => (currentShift ? setShiftIdToClose(currentShift.id) : setIsOpening(true))}
+    />
   );
 
   return (

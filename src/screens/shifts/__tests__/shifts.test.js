@@ -4,6 +4,7 @@ import {
   advanceTime,
   openMenuEntry,
   pressButton,
+  renderApp,
   restartApp,
 } from '../../../../dev/testing/renderApp';
 import {
@@ -32,6 +33,10 @@ function createApiWithOpenShift() {
   let shift = OPEN_SHIFT;
   fakeApi.respond('GET /shifts/current', () => (shift.closedAt ? {} : { shift }));
   fakeApi.respond('GET /shifts/{id}', () => shift);
+  fakeApi.respond('POST /shifts/{id}/cash-moves', ({ body }) => ({
+    ...shift,
+    cashMoves: [{ ...body, at: new Date().toISOString() }],
+  }));
   fakeApi.respond('POST /shifts/{id}/close', ({ body }) => {
     shift = { ...shift, ...body, closedAt: new Date().toISOString() };
     shift.report = buildShiftReport(shift, []);
@@ -75,6 +80,28 @@ test('a shift stays open while one of its sales cannot be sent', async () => {
 
   expect(screen.getByText('1 invoice on this phone will be sent first.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('POST /shifts/{id}/close')).toEqual([]);
+});
+
+test('a saved cash move is listed even if the shift cannot be fetched again', async () => {
+  const { user, fakeApi } = await renderApp({ fakeApi: createApiWithOpenShift() });
+  await openMenuEntry(user, 'Shift');
+  await pressButton(user, 'Cash out');
+  typeInto('Amount', '120');
+  await pressButton(user, 'Supplies');
+  fakeApi.dropRequest('GET /shifts/current');
+
+  await pressButton(user, 'Save');
+
+  expect(screen.getByText('−$120')).toBeOnTheScreen();
+});
+
+test('the report follows the close even if the shift cannot be fetched again', async () => {
+  const { user, fakeApi } = await renderApp({ fakeApi: createApiWithOpenShift() });
+  fakeApi.dropRequest('GET /shifts/{id}');
+
+  await closeShift(user);
+
+  expect(screen.getByText('$20 short')).toBeOnTheScreen();
 });
 
 test('a sale after the close belongs to no shift, even if the shift cannot be fetched again', async () => {
