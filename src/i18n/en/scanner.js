@@ -23,6 +23,7 @@ export default {
     message: 'Another app may be using it. Try again, or type the code below.',
     action: 'Try the camera again',
   },
+  notProductCode: "That isn't a product barcode",
   unknownTitle: 'Unknown barcode',
   unknownMessage: 'No product has the barcode {{code}}.',
   unknownAskOwner:

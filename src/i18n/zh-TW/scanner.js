@@ -15,13 +15,14 @@ export default {
   blocked: {
     title: '尚未允許使用相機',
     message: '掌中櫃需要相機才能讀取條碼。請到手機設定開啟權限，或在下方輸入條碼。',
-    action: '前往手機設定',
+    action: '開啟手機設定',
   },
   unavailable: {
     title: '相機無法啟動',
     message: '可能有其他 App 正在使用相機。請再試一次，或在下方輸入條碼。',
     action: '重新啟動相機',
   },
+  notProductCode: '這不是商品條碼',
   unknownTitle: '查無此條碼',
   unknownMessage: '沒有條碼為 {{code}} 的商品。',
   unknownAskOwner: '沒有條碼為 {{code}} 的商品。請店主新增，或以「未建檔商品」結帳。',

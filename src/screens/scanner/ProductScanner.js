@@ -1,3 +1,4 @@
+import { productFieldSchemas } from '@palmtill/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,13 @@ import { SUMMARY_BAR_INSET } from '../checkout/SummaryBar';
 import { ManualEntry } from './ManualEntry';
 import { useScanner } from './useScanner';
 import { Viewfinder } from './Viewfinder';
+
+const URL_PATTERN = /^https?:\/\//i;
+
+// Packaging often has a QR code beside the barcode, which must not interrupt the scanning.
+function isPossibleBarcode(text) {
+  return !URL_PATTERN.test(text) && productFieldSchemas.barcode.safeParse(text).success;
+}
 
 /**
  * A screen that scans products continuously. `onProduct(product)` returns the confirmation text, or
@@ -30,6 +38,9 @@ export function ProductScanner({ onProduct, onOtherCode, isPaused, overlay, foot
     const message = product ? await onProduct(product) : onOtherCode?.(text);
     if (product || message) {
       return { status: 'accepted', message };
+    }
+    if (!isPossibleBarcode(text)) {
+      return { status: 'ignored', message: t('scanner.notProductCode') };
     }
     setUnknownCode(text);
     // Another phone may have just added the product; the next scan then finds it.

@@ -24,13 +24,14 @@ function useScanFeedback() {
     } else if (result.status === 'rejected') {
       haptics.playError();
     }
+    // An ignored code is usually in view together with the code that was just handled.
+    setFeedback((current) => (result.status === 'ignored' && current?.message ? current : result));
     if (result.message) {
-      setFeedback(result);
       AccessibilityInfo.announceForAccessibility(result.message);
     }
   }
 
-  return { feedback, showFeedback };
+  return { feedback: feedback?.message ? feedback : null, showFeedback };
 }
 
 /**
