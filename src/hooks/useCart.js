@@ -9,12 +9,14 @@ import {
   EMPTY_CART,
   findProductLine,
   getAddProductErrorCode,
+  resetAbandonedCart,
   setBuyerFieldEnabled,
   setLineQty,
 } from '../state/cart';
 import { selectCheckoutRecord } from '../state/cartStore';
 import { evaluateCart } from '../state/evaluateCart';
 import { useActiveStore, useActiveStoreId } from './useActiveStore';
+import { useStoreQuery } from './useStoreQuery';
 
 function useCheckoutRecord(field) {
   const storeId = useActiveStoreId();
@@ -45,10 +47,17 @@ export function useOpenShiftId() {
   return useCheckoutRecord('shiftId');
 }
 
-/** Returns the invoice that was just issued, until the next sale starts. */
+/** Returns the invoice that was just issued, until the next sale starts or it is voided. */
 export function useLastInvoice() {
   const storeId = useActiveStoreId();
-  return useStore(useServices().cartStore, (state) => state.lastInvoices[storeId]);
+  const invoice = useStore(useServices().cartStore, (state) => state.lastInvoices[storeId]);
+  // Only observes the cache entry that the invoice screens write.
+  const { data: cachedInvoice } = useStoreQuery({
+    queryKey: ['invoice', invoice?.id],
+    queryFn: (api) => api.invoices.getInvoice(invoice.id),
+    enabled: false,
+  });
+  return cachedInvoice?.status === 'voided' ? undefined : invoice;
 }
 
 /** Counts the sales since the app started. */
@@ -89,6 +98,7 @@ export function useCartActions() {
       setBuyerFieldEnabled: (field, isEnabled) =>
         updateCart(storeId, (cart) => setBuyerFieldEnabled(cart, field, isEnabled)),
       clearCart: () => updateCart(storeId, () => EMPTY_CART),
+      resetAbandonedCart: () => updateCart(storeId, resetAbandonedCart),
       suspendCart: () => replaceCart(storeId, EMPTY_CART),
       resumeCart: (cart) => replaceCart(storeId, cart),
       removeSuspendedCart: (cartId) => removeCart(storeId, cartId),

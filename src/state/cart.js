@@ -11,6 +11,7 @@ export const BUYER_FIELDS = ['carrier', 'buyerTaxId', 'donationCode'];
 /**
  * Text fields hold what was typed; `evaluateCart` parses them. `buyerFields` names the buyer fields
  * that are switched on. A line keeps the name and price that its product had when it was added.
+ * `shiftId`, if set, overrides this phone's open shift.
  */
 export const EMPTY_CART = {
   id: null,
@@ -26,6 +27,7 @@ export const EMPTY_CART = {
   paymentMethod: 'cash',
   cashReceived: '',
   note: '',
+  shiftId: null,
 };
 
 export function isCartEmpty(cart) {
@@ -63,14 +65,17 @@ export function addProduct(cart, { id, name, price, taxExempt }) {
   return { ...cart, lines: [...cart.lines, newLine] };
 }
 
+/** Resets a cart whose items were all removed, so that the next buyer inherits none of its fields. */
+export function resetAbandonedCart(cart) {
+  return cart.id !== null && isCartEmpty(cart) ? EMPTY_CART : cart;
+}
+
 /** A `qty` of 0 removes the line. */
 export function setLineQty(cart, lineId, qty) {
   const lines = cart.lines
     .map((line) => (line.id === lineId ? { ...line, qty } : line))
     .filter((line) => line.qty > 0);
-  const nextCart = { ...cart, lines };
-  // The next customer must not inherit the discount or the carrier of an abandoned sale.
-  return isCartEmpty(nextCart) ? EMPTY_CART : nextCart;
+  return resetAbandonedCart({ ...cart, lines });
 }
 
 /** A donation excludes the other buyer fields, and they exclude it. */
@@ -100,5 +105,7 @@ export function createCartFromInvoice(invoice) {
     buyerFields,
     ...Object.fromEntries(buyerFields.map((field) => [field, invoice[field]])),
     paymentMethod: invoice.paymentMethod,
+    // The payment never left the drawer from which the void was deducted.
+    shiftId: invoice.voidRecord?.shiftId ?? null,
   };
 }

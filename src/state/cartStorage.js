@@ -1,3 +1,5 @@
+import { createMutex } from '../services/offline/concurrency';
+
 const KEY_PATTERN = /^store:([^:]+):checkout$/;
 
 const getKey = (storeId) => `store:${storeId}:checkout`;
@@ -8,7 +10,7 @@ const getKey = (storeId) => `store:${storeId}:checkout`;
  */
 export function createCartStorage(records) {
   const savedRecords = new Map();
-  let lastWrite = Promise.resolve();
+  const runExclusive = createMutex();
 
   /** Returns the records by store ID. */
   async function loadRecords() {
@@ -31,9 +33,7 @@ export function createCartStorage(records) {
 
   /** Writes `getRecord()` after all earlier writes, unless it is saved already. Undefined deletes. */
   function saveRecord(storeId, getRecord) {
-    const writeLatestRecord = () => writeRecord(storeId, getRecord());
-    lastWrite = lastWrite.then(writeLatestRecord, writeLatestRecord);
-    return lastWrite;
+    return runExclusive(() => writeRecord(storeId, getRecord()));
   }
 
   return { loadRecords, saveRecord };

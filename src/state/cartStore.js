@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { ignoreError } from '../services/offline/concurrency';
 import { EMPTY_CART, isCartEmpty } from './cart';
 import { createCartStorage } from './cartStorage';
 
@@ -43,7 +44,7 @@ export function createCartStore({ records, random, clock }) {
       if (record !== getRecord(storeId)) {
         set({ records: { ...get().records, [storeId]: record } });
         // A full storage must not prevent a sale. The next change repeats the write.
-        saveRecord(storeId).catch(() => {});
+        saveRecord(storeId).catch(ignoreError);
       }
     }
 

@@ -97,9 +97,10 @@ export function evaluateCart(cart, { taxType, unlistedLineName }) {
     ...buyerErrorCodes,
     cashReceived: cash.errorCode,
   });
-  const { id, paymentMethod } = cart;
+  const { id, shiftId, paymentMethod } = cart;
+  const payment = { paymentMethod, cashReceived: cash.value };
   return {
-    sale: { id, lines, discount, taxType, ...buyer, paymentMethod, cashReceived: cash.value },
+    sale: { id, shiftId, lines, discount, taxType, ...buyer, ...payment },
     totals,
     itemCount,
     errorCodes,

@@ -49,9 +49,10 @@ export default {
   resume: 'Resume',
   resumeNamed: 'Resume {{name}}',
   deleteNamed: 'Delete {{name}}',
-  deleteHeldTitle: 'Delete this held sale?',
+  deleteHeldTitle: 'Delete the held sale of {{total}}?',
   deleteHeld: 'Delete sale',
   noHeldSales: 'No held sales',
+  noHeldSalesMessage: 'Hold a sale from the cart to serve the next customer first.',
   backToCart: 'Back to the cart',
 
   detailsTitle: 'Discount and buyer',
@@ -83,7 +84,7 @@ export default {
   donationHint: 'A donated invoice has no carrier or tax ID.',
   scanBuyerHint: "Point at the buyer's barcode",
   taxIdDoubtMessage:
-    'It is probably mistyped. Check it with the buyer: it cannot be changed once the invoice is issued.',
+    "It is probably mistyped. Check it with the buyer: it can't be changed once the invoice is issued.",
   payment: 'Payment',
   cashReceived: 'Cash received',
   optional: 'Optional',

@@ -50,6 +50,7 @@ export function BuyerCard({ cart, errorCodes }) {
 function BuyerField({ cart, field, errorCodes }) {
   const { t } = useTranslation();
   const code = normalizeTypedCode(cart[field]);
+  const label = t(`checkout.buyerFields.${field}.label`);
   const isTaxId = field === 'buyerTaxId';
   const isVerified = isTaxId ? hasValidTaxIdChecksum(code) : code !== '' && !errorCodes[field];
 
@@ -65,7 +66,9 @@ function BuyerField({ cart, field, errorCodes }) {
       cart={cart}
       name={field}
       errorCodes={errorCodes}
-      label={t(`checkout.buyerFields.${field}.label`)}
+      // A single field is labeled by the selected chip above it.
+      label={cart.buyerFields.length > 1 && label}
+      aria-label={label}
       placeholder={t(`checkout.buyerFields.${field}.placeholder`)}
       hint={field === 'donationCode' && t('checkout.donationHint')}
       keyboardType={field === 'carrier' ? 'ascii-capable' : 'number-pad'}

@@ -10,6 +10,9 @@ import { formatMoney } from '../../utils/formatNumber';
 import { FrequentProductChips } from './FrequentProductChips';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
+// On a narrow screen, a larger subtotal leaves no room for the item count.
+const MAX_NARROW_SUBTOTAL = 999_999;
+
 export function CartFooter({ cart, isBlocked }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,8 +53,13 @@ export function CartFooter({ cart, isBlocked }) {
 function NextButton({ cart, isBlocked }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { subtotal, itemCount, errorCodes, isValid } = evaluateCartLines(cart);
   const hasUnlistedError = errorCodes.unlistedQty || errorCodes.unlistedAmount;
+  const title =
+    isNarrow && subtotal > MAX_NARROW_SUBTOTAL
+      ? t('common.next')
+      : `${t('common.next')} · ${t('checkout.itemCount', { count: itemCount })}`;
 
   return (
     <>
@@ -62,7 +70,7 @@ function NextButton({ cart, isBlocked }) {
         />
       )}
       <Button
-        title={`${t('common.next')} · ${t('checkout.itemCount', { count: itemCount })}`}
+        title={title}
         detail={formatMoney(subtotal)}
         disabled={isBlocked || !isValid}
         onPress={() => navigation.navigate('CheckoutDetails')}

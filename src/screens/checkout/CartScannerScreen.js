@@ -1,4 +1,4 @@
-import { getCarrierType } from '@palmtill/domain';
+import { carrierSchema } from '@palmtill/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
@@ -25,12 +25,13 @@ export function CartScannerScreen() {
 
   // Buyers often hold up their carrier while the goods are still being scanned.
   function acceptCarrier(text) {
-    if (!getCarrierType(text)) {
+    const { data: carrier } = carrierSchema.safeParse(text);
+    if (!carrier) {
       return null;
     }
     setBuyerFieldEnabled('carrier', true);
-    setFields({ carrier: text });
-    return `${t('checkout.buyerFields.carrier.label')} ${text}`;
+    setFields({ carrier });
+    return `${t('checkout.buyerFields.carrier.label')} ${carrier}`;
   }
 
   return (

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useCart, useLastInvoice, useSaleCount } from '../../hooks/useCart';
@@ -6,6 +7,7 @@ import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSaleReadiness } from '../../hooks/useNumbers';
 import { useCurrentShift } from '../../hooks/useShifts';
 import { isCartEmpty } from '../../state/cart';
+import { OfflineStrip } from '../home/OfflineStrip';
 import { CartFooter } from './CartFooter';
 import { CartLines } from './CartLines';
 import { CheckoutStep } from './CheckoutStep';
@@ -17,7 +19,11 @@ import { SuspendCartSheet } from './SuspendCartSheet';
 import { SuspendedCartsBanner } from './SuspendedCartsBanner';
 import { UnlistedSaleCard } from './UnlistedSaleCard';
 
+// Issuing changes `readiness` while Step 3 covers this step, and that render would delay the sale.
+const MemoizedCartStep = memo(CartStep, (previousProps, { isCovered }) => isCovered);
+
 export function CartScreen() {
+  const isFocused = useIsFocused();
   const readiness = useSaleReadiness();
   const saleCount = useSaleCount();
   // This screen stays mounted below the later steps, so the lock covers all of checkout.
@@ -26,7 +32,7 @@ export function CartScreen() {
   useCurrentShift();
 
   // The key resets the scroll positions after a sale, so that its change due is in view.
-  return <CartStep key={saleCount} readiness={readiness} />;
+  return <MemoizedCartStep key={saleCount} readiness={readiness} isCovered={!isFocused} />;
 }
 
 function CartStep({ readiness }) {
@@ -61,6 +67,7 @@ function CartStep({ readiness }) {
       stepName={t('checkout.cart')}
       leading="menu"
       actions={isEmpty ? [] : actions}
+      banner={<OfflineStrip />}
       footer={showsEditor && <CartFooter cart={cart} isBlocked={isBlocked} />}
     >
       {lastInvoice && <LastSaleCard invoice={lastInvoice} />}

@@ -10,6 +10,8 @@ import { formatPayableRate } from '../../utils/formatPayableRate';
 import { CartTextField } from './CartTextField';
 
 const FIELD_MIN_WIDTH = 116;
+// The Chinese title changes with the percentage, which must not move the controls.
+const TITLE_MIN_WIDTH = 68;
 
 export function DiscountCard({ cart, discount, errorCodes }) {
   const { t } = useTranslation();
@@ -62,7 +64,7 @@ export function DiscountCard({ cart, discount, errorCodes }) {
 
 const styles = StyleSheet.create((theme) => ({
   card: { paddingVertical: theme.spacing.md },
-  title: { marginRight: 'auto' },
+  title: { minWidth: TITLE_MIN_WIDTH, marginRight: 'auto' },
   types: { width: 2 * theme.sizes.input },
   field: { flexGrow: 1, flexBasis: FIELD_MIN_WIDTH },
 }));

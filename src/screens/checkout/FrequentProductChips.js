@@ -26,24 +26,32 @@ function useFrequentProducts() {
 }
 
 export const FrequentProductChips = memo(function FrequentProductChips() {
-  const { t } = useTranslation();
   const products = useFrequentProducts();
-  const addProduct = useAddProduct();
 
   if (products.length === 0) {
     return null;
   }
   return (
     <ChipRow>
-      {products.map((product) => (
-        <Chip
-          key={product.id}
-          icon="add"
-          label={product.name}
-          aria-label={t('checkout.addProduct', { name: product.name })}
-          onPress={() => addProduct(product)}
-        />
+      {products.map(({ id, name }) => (
+        <ProductChip key={id} productId={id} name={name} />
       ))}
     </ChipRow>
+  );
+});
+
+// Takes no product object, because every sale replaces it to change its stock.
+const ProductChip = memo(function ProductChip({ productId, name }) {
+  const { t } = useTranslation();
+  const { getProduct } = useCatalogActions();
+  const addProduct = useAddProduct();
+
+  return (
+    <Chip
+      icon="add"
+      label={name}
+      aria-label={t('checkout.addProduct', { name })}
+      onPress={() => addProduct(getProduct(productId))}
+    />
   );
 });

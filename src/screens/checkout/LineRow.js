@@ -29,7 +29,6 @@ export function LineRow({
   const { haptics } = useServices();
   const isNarrow = useIsNarrowScreen();
   const Description = onPress ? Touchable : View;
-  const hasAmount = typeof amount === 'number';
 
   function changeQuantity(nextQuantity) {
     haptics.playLight();
@@ -44,14 +43,7 @@ export function LineRow({
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          <View style={styles.figures}>
-            {hasAmount && <Text variant="figureSmall">{formatMoney(amount)}</Text>}
-            {Boolean(detail) && (
-              <Text variant="small" color="textSecondary">
-                {detail}
-              </Text>
-            )}
-          </View>
+          <LineFigures amount={amount} detail={detail} separator={isNarrow ? '\n' : ' · '} />
           {Boolean(warning) && <Badge tone="warning" icon="warning" label={warning} />}
         </View>
       </Description>
@@ -66,6 +58,20 @@ export function LineRow({
   );
 }
 
+function LineFigures({ amount, detail, separator }) {
+  const hasAmount = typeof amount === 'number';
+
+  if (!hasAmount && !detail) {
+    return null;
+  }
+  return (
+    <Text variant="small" color="textSecondary">
+      {hasAmount && <Text variant="figureSmall">{formatMoney(amount)}</Text>}
+      {hasAmount && detail ? separator + detail : detail}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
   row: { paddingVertical: theme.spacing.md, paddingHorizontal: theme.spacing.lg },
   description: {
@@ -76,11 +82,4 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.spacing.md,
   },
   texts: { flex: 1, alignItems: 'flex-start' },
-  figures: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: theme.spacing.sm,
-  },
 }));

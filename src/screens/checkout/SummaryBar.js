@@ -11,9 +11,13 @@ export const SUMMARY_BAR_INSET = 112;
 // The bar floats over content, so a larger scale would outgrow SUMMARY_BAR_INSET.
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
+// The largest amount that fits a 320-point screen at the full size.
+const MAX_FULL_SIZE_AMOUNT = 999_999;
+
 /** The dark floating bar: a running total that opens the lines, and the next action. */
 export function SummaryBar({ caption, amount, actionLabel, onAction, onPress = onAction }) {
   const hasAmount = typeof amount === 'number';
+  const amountVariant = amount > MAX_FULL_SIZE_AMOUNT ? 'figure' : 'figureDisplay';
 
   return (
     <View style={styles.bar}>
@@ -26,7 +30,7 @@ export function SummaryBar({ caption, amount, actionLabel, onAction, onPress = o
           {caption}
         </Text>
         {hasAmount && (
-          <Text variant="figureDisplay" color="onSolid" adjustsFontSizeToFit {...LINE_PROPS}>
+          <Text variant={amountVariant} color="onSolid" adjustsFontSizeToFit {...LINE_PROPS}>
             {formatMoney(amount)}
           </Text>
         )}

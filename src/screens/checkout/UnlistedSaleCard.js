@@ -5,12 +5,14 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useCartActions } from '../../hooks/useCart';
 import { evaluateCartLines } from '../../state/evaluateCart';
 import { formatMoney } from '../../utils/formatNumber';
 import { CartTextField } from './CartTextField';
 
 export function UnlistedSaleCard({ cart, isOpen, onToggle }) {
   const { t } = useTranslation();
+  const { resetAbandonedCart } = useCartActions();
   const { subtotal, errorCodes } = evaluateCartLines({ ...cart, lines: [] });
   const fieldProps = { cart, errorCodes, keyboardType: 'number-pad', style: styles.field };
 
@@ -44,6 +46,7 @@ export function UnlistedSaleCard({ cart, isOpen, onToggle }) {
             prefix="$"
             placeholder="0"
             autoFocus={cart.unlistedAmount === ''}
+            onBlur={resetAbandonedCart}
             {...fieldProps}
           />
         </Row>

@@ -16,7 +16,7 @@ export function useConfirmSale() {
   const issueInvoice = useIssueInvoice();
   const printAfterSale = usePrintAfterSale();
   const toast = useToast();
-  const shiftId = useOpenShiftId();
+  const openShiftId = useOpenShiftId();
   const [error, setError] = useState(null);
   const isConfirmed = useRef(false);
 
@@ -39,7 +39,7 @@ export function useConfirmSale() {
     // Issuing is idempotent, but a second call would print a second copy.
     if (!isConfirmed.current) {
       isConfirmed.current = true;
-      issueInvoice({ ...sale, shiftId }).then(finishSale, failSale);
+      issueInvoice({ ...sale, shiftId: sale.shiftId ?? openShiftId }).then(finishSale, failSale);
     }
   }
 

@@ -4,19 +4,20 @@ import {
   createCartFromInvoice,
   EMPTY_CART,
   getAddProductErrorCode,
+  resetAbandonedCart,
   setBuyerFieldEnabled,
   setLineQty,
 } from '../cart';
 import { evaluateCart } from '../evaluateCart';
 
 const TEA = { id: 'tea', name: 'Tea', price: 50, taxExempt: false };
-const TEA_CART = addProduct(EMPTY_CART, TEA);
+const TEA_CART = addProduct({ ...EMPTY_CART, id: 'cart-1' }, TEA);
 const TEA_LINE = { productId: 'tea', name: 'Tea', qty: 2, unitPrice: 50 };
 
-function refillCart(saleOverrides) {
+function refillCart({ voidRecord, ...saleOverrides } = {}) {
   const sale = { id: 'voided', lines: [TEA_LINE], paymentMethod: 'card', ...saleOverrides };
   const invoice = buildInvoice(sale, { store: { taxType: 'taxable' }, issuedAt: 0 });
-  return evaluateCart(createCartFromInvoice(invoice), { taxType: 'taxable' });
+  return evaluateCart(createCartFromInvoice({ ...invoice, voidRecord }), { taxType: 'taxable' });
 }
 
 test('adding a product twice gives one line of 2', () => {
@@ -31,6 +32,10 @@ test('removing the last line also removes the discount and the carrier', () => {
 
 test('removing the last line keeps an unlisted sale', () => {
   expect(setLineQty({ ...TEA_CART, unlistedAmount: '100' }, 'tea', 0).unlistedAmount).toBe('100');
+});
+
+test('a carrier that was scanned before any item is kept', () => {
+  expect(resetAbandonedCart({ ...EMPTY_CART, carrier: '/AB12+34' }).carrier).toBe('/AB12+34');
 });
 
 test('the 10,000th unit of a product is refused', () => {
@@ -63,6 +68,10 @@ test('a refilled cart has the lines, discount, buyer and payment method of the i
 
 test('a refilled cart does not reuse the ID of the invoice', () => {
   expect(refillCart().sale.id).toBeNull();
+});
+
+test('a refilled cart belongs to the shift in which the void counted', () => {
+  expect(refillCart({ voidRecord: { shiftId: 'shift-1' } }).sale.shiftId).toBe('shift-1');
 });
 
 test('a refilled unlisted sale of 100 for 3 still totals 100', () => {

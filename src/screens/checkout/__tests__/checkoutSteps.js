@@ -4,6 +4,8 @@ import { advanceTime, pressButton, renderApp } from '../../../../dev/testing/ren
 
 export const TEA_BARCODE = '4710000000017';
 
+const FRAME_INTERVAL_MS = 250;
+
 /** Creates a store with Tea and the numbers AB00000001 to AB00000050. */
 export function createShopApi(options) {
   const fakeApi = createFakeApi(options);
@@ -32,10 +34,26 @@ export async function openDetailsStep(options) {
   return app;
 }
 
+/** Opens Step 2 with an unlisted sale of 360. */
+export async function openUnlistedSaleDetails() {
+  const app = await openCheckout();
+  await pressButton(app.user, 'Unlisted sale');
+  typeInto('Total amount', '360');
+  await pressButton(app.user, /^Next/);
+  return app;
+}
+
 export async function openConfirmStep(options) {
   const app = await openDetailsStep(options);
   await pressButton(app.user, 'Next');
   return app;
+}
+
+export async function holdCodeInView(text, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
+    fireEvent(screen.getByTestId('camera-preview'), 'detect', text);
+    await advanceTime(FRAME_INTERVAL_MS);
+  }
 }
 
 export function getConfirmButton() {
@@ -45,6 +63,16 @@ export function getConfirmButton() {
 export async function holdConfirmButton(user, durationMs = 1000) {
   await user.longPress(getConfirmButton(), { duration: durationMs });
   await advanceTime();
+}
+
+/** Opens the invoice that Step 1 shows, voids it and returns to Step 1. */
+export async function voidLastSale(user) {
+  await pressButton(user, /^Issued/);
+  await pressButton(user, 'Void');
+  await pressButton(user, 'Wrong items');
+  await pressButton(user, 'Void');
+  await pressButton(user, 'Void invoice');
+  await pressButton(user, 'Back');
 }
 
 export function typeInto(label, text) {
