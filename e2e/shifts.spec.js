@@ -38,10 +38,9 @@ test("a closed shift's slip is printed", async ({ page, owner }) => {
   await signIn(page, owner.account);
   await openMenuEntry(page, 'Shift');
   await getButton(page, /\$20 short/).click();
-  await getButton(page, 'Print slip').click();
-  await pairFromPrompt(page);
 
   await getButton(page, 'Print slip').click();
+  await pairFromPrompt(page);
 
   await expect(
     await findPrintedSlips(page, /Shift report.*Cash difference\s+-\$20/s),

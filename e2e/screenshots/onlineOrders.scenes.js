@@ -126,9 +126,8 @@ test('Invoicing an order file', async ({ page, shop, shopData, scene }) => {
   await scene.pressButton('onlineOrders.printAll');
   await steps.pressRow(scene.t('printer.failure.pair'));
   await steps.pressRow('Virtual Printer');
-  await scene.pressButton('common.done');
   await setDevSwitch(page, 'Printer has a small buffer', true);
-  await scene.pressButton('onlineOrders.printAll');
+  await scene.pressButton('common.done');
   await scene.waitForText('printer.progress.count', { doneCount: 1, totalCount: 3 });
   await scene.capturePicture('print-progress');
   await scene.pressButton('printer.progress.stop');

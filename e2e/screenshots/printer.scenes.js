@@ -62,6 +62,7 @@ test('Printing an invoice', async ({ page, shop, scene }) => {
   await pressRow(page, scene.t('printer.failure.pair'));
   await pressRow(page, 'Virtual Printer');
   await scene.pressButton('common.done');
+  await scene.waitForText('invoices.printCount', { count: 2 });
 
   await setDevSwitch(page, 'Printer disconnects mid-job', true);
   await scene.pressButton('invoices.reprint');

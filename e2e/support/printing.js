@@ -5,7 +5,7 @@ export function addQrKey(api) {
   return api.patch('/stores/current', { qrKey: '6647A889B4B5912BECB5D01065CCD670' });
 }
 
-/** Pairs the virtual printer from the sheet that a print action opens, and returns to its screen. */
+/** Pairs the virtual printer from the sheet that a print action opens, which resumes that print. */
 export async function pairFromPrompt(page) {
   await getButton(page, /^Pair a printer/).click();
   await getButton(page, /^Virtual Printer/).click();

@@ -1,24 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { usePrinter } from '../../hooks/usePrinter';
 
-/** Offers the ways to print after a run failed or found no paired printer. */
+/** Offers the ways to print after a run failed or found no paired printer. Pairing one resumes it. */
 export function PrintFailureSheet({ run: { request, error }, onStartRun, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { pairedPrinter } = usePrinter();
+  const [isPairing, setIsPairing] = useState(false);
   const isUnpaired = error.code === 'PRINTER_NOT_PAIRED';
 
+  useEffect(() => {
+    if (!isPairing) return undefined;
+    return navigation.addListener('focus', () => {
+      setIsPairing(false);
+      if (pairedPrinter) onStartRun(request);
+      else onClose();
+    });
+  }, [isPairing, navigation, onClose, onStartRun, pairedPrinter, request]);
+
   function openPrinterScreen() {
-    onClose();
+    if (isUnpaired) setIsPairing(true);
+    else onClose();
     navigation.navigate('Printer');
   }
 
   return (
     <BottomSheet
-      visible
+      visible={!isPairing}
       title={t(isUnpaired ? 'printer.failure.unpairedTitle' : 'printer.failure.title')}
       onClose={onClose}
     >

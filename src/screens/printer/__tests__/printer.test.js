@@ -42,6 +42,24 @@ describe('pairing', () => {
     expect(fakeApi.data.stores[0].printerAddress).toBe('02:00:00:00:58:01');
   });
 
+  test('the invoice prints once on returning with a paired printer', async () => {
+    const { user, bluetooth } = await openPairing();
+    await pressButton(user, /Virtual Printer/);
+
+    await pressButton(user, 'Done');
+
+    expect(readPaper(bluetooth).filter((slip) => slip.includes('AB-00000001'))).toHaveLength(1);
+  });
+
+  test('returning without a printer cancels the print', async () => {
+    const { user } = await openPairing();
+
+    await pressButton(user, 'Not now');
+
+    expect(screen.queryByText('No printer paired yet')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled();
+  });
+
   test('turning Bluetooth on starts the search', async () => {
     const { bluetooth } = await openPairing({ conditions: { isOff: true } });
     expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
