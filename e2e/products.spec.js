@@ -2,7 +2,7 @@ import { getButton, getField, getText, openMenuEntry, scanCode, signIn } from '.
 import { createTea, TEA_BARCODE } from './support/arrange';
 import { buildCsvFile, chooseFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { swipeLeft } from './support/products';
+import { addBranchStore, swipeLeft } from './support/products';
 
 const PRODUCT_FILE = buildCsvFile('products.csv', [
   'Price list',
@@ -102,4 +102,18 @@ test('an exported workbook imports back unchanged', async ({ page, owner }) => {
 
   await expect(getText(page, '1 product is already up to date.')).toBeVisible();
   await expect(getText(page, 'This file changes nothing')).toBeVisible();
+});
+
+test("a new branch copies another store's products", async ({ page, owner }) => {
+  await Promise.all([createTea(owner.api), addBranchStore(owner, 'Station')]);
+  await signIn(page, owner.account);
+  await openMenuEntry(page, /^Switch store/);
+  await page.getByRole('radio', { name: /^Station/ }).click();
+  await openMenuEntry(page, 'Products');
+
+  await getButton(page, 'Copy from another store').click();
+  await getButton(page, 'Copy products').click();
+
+  await getButton(page, /^All products/).click();
+  await expect(getButton(page, 'Tea $50')).toBeVisible();
 });

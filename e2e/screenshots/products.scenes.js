@@ -85,7 +85,7 @@ test('The product form of a chain', async ({ page, shop, shopData, scene }) => {
   await scene.openMenuEntry('Products');
   await scene.pressButton('products.moreActions');
   await scene.capturePicture('products-menu');
-  await getRow(page, scene.t('products.chain.copyTitle')).click();
+  await getRow(page, scene.t('products.chain.directions.to.title')).click();
   await scene.capturePicture('products-copy');
   await scene.pressButton('common.close');
 

@@ -1,3 +1,4 @@
+import { useServices } from '../context/ServicesContext';
 import { useActiveStoreId } from './useActiveStore';
 import { useSession } from './useSession';
 import { useStoreMutation } from './useStoreMutation';
@@ -17,9 +18,11 @@ export function useChainStock(productId) {
 }
 
 export function useCopyCatalog(options) {
+  const { getStoreApi } = useServices();
   return useStoreMutation({
     ...options,
     refreshCatalog: true,
-    mutationFn: (api, targetStoreId) => api.products.copyCatalog(targetStoreId),
+    mutationFn: (api, { sourceStoreId, targetStoreId }) =>
+      getStoreApi(sourceStoreId).products.copyCatalog(targetStoreId),
   });
 }

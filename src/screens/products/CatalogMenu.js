@@ -4,11 +4,12 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { useCatalogStatus } from '../../hooks/useCatalog';
 import { useOtherOwnedStores } from '../../hooks/useChainCatalog';
 
-export function CatalogMenu({ visible, onOpenSheet, onClose }) {
+export function CatalogMenu({ visible, onExport, onCopy, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasProducts = useCatalogStatus().productCount > 0;
   const hasOtherStores = useOtherOwnedStores().length > 0;
+  const copyDirection = hasProducts ? 'to' : 'from';
 
   const actions = [
     {
@@ -27,15 +28,14 @@ export function CatalogMenu({ visible, onOpenSheet, onClose }) {
       icon: 'share-outline',
       label: t('productFiles.exportTitle'),
       subtitle: t('productFiles.exportHint'),
-      onPress: () => onOpenSheet('export'),
+      onPress: onExport,
     },
-    hasProducts &&
-      hasOtherStores && {
-        icon: 'copy-outline',
-        label: t('products.chain.copyTitle'),
-        subtitle: t('products.chain.copyHint'),
-        onPress: () => onOpenSheet('copy'),
-      },
+    hasOtherStores && {
+      icon: 'copy-outline',
+      label: t(`products.chain.directions.${copyDirection}.title`),
+      subtitle: t(`products.chain.directions.${copyDirection}.hint`),
+      onPress: () => onCopy(copyDirection),
+    },
   ];
 
   return (

@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useIsOwner } from '../../hooks/useActiveStore';
 import { useCatalogQuery, useCategories } from '../../hooks/useCatalog';
+import { useOtherOwnedStores } from '../../hooks/useChainCatalog';
 import { CatalogBrowser } from './CatalogBrowser';
 import { CatalogMenu } from './CatalogMenu';
 import { CategoryNameSheet } from './CategoryNameSheet';
@@ -20,6 +21,7 @@ export function ProductsScreen({ navigation }) {
   const catalogQuery = useCatalogQuery();
   const categories = useCategories();
   const [sheetName, setSheetName] = useState(null);
+  const [copyDirection, setCopyDirection] = useState(null);
   const canEdit = isOwner && Boolean(catalogQuery.data);
   const closeSheet = () => setSheetName(null);
 
@@ -55,22 +57,39 @@ export function ProductsScreen({ navigation }) {
       >
         <QueryState query={catalogQuery}>
           {() =>
-            categories.length > 0 ? <CatalogBrowser categories={categories} /> : <EmptyCatalog />
+            categories.length > 0 ? (
+              <CatalogBrowser categories={categories} />
+            ) : (
+              <EmptyCatalog onCopy={() => setCopyDirection('from')} />
+            )
           }
         </QueryState>
       </Screen>
-      <CatalogMenu visible={sheetName === 'menu'} onOpenSheet={setSheetName} onClose={closeSheet} />
+      <CatalogMenu
+        visible={sheetName === 'menu'}
+        onExport={() => setSheetName('export')}
+        onCopy={setCopyDirection}
+        onClose={closeSheet}
+      />
       {sheetName === 'category' && <CategoryNameSheet onClose={closeSheet} />}
       {sheetName === 'export' && <ExportProductsSheet onClose={closeSheet} />}
-      {sheetName === 'copy' && <CopyCatalogSheet onClose={closeSheet} />}
+      {copyDirection !== null && (
+        <CopyCatalogSheet direction={copyDirection} onClose={() => setCopyDirection(null)} />
+      )}
     </>
   );
 }
 
-function EmptyCatalog() {
+function EmptyCatalog({ onCopy }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
+  const hasOtherStores = useOtherOwnedStores().length > 0;
+  const copyAction = {
+    icon: 'copy-outline',
+    label: t('products.chain.directions.from.title'),
+    onPress: onCopy,
+  };
   const importAction = {
     icon: 'document-outline',
     label: t('productFiles.importTitle'),
@@ -82,7 +101,7 @@ function EmptyCatalog() {
       icon="pricetags-outline"
       title={t('products.emptyTitle')}
       message={t(isOwner ? 'products.emptyOwnerMessage' : 'products.emptyCashierMessage')}
-      action={isOwner && importAction}
+      action={isOwner && (hasOtherStores ? copyAction : importAction)}
     />
   );
 }

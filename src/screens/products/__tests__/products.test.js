@@ -228,7 +228,7 @@ describe('product form', () => {
 
     await pressButton(user, 'Add photo');
     await pressButton(user, 'Take photo');
-    await pressButton(user, 'Open Settings');
+    await pressButton(user, 'Open phone settings');
 
     expect(services.systemSettings.openAppSettings).toHaveBeenCalled();
   });
