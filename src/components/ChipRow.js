@@ -20,10 +20,11 @@ export function ChipRow({ mode = 'scroll', children }) {
     );
   }
 
+  const chips = Children.toArray(children);
   return (
     <Row gap="sm" wrap>
-      {Children.toArray(children).map((chip) => (
-        <View key={chip.key} style={styles.cell(mode)}>
+      {chips.map((chip) => (
+        <View key={chip.key} style={mode === 'fill' && styles.fillCell(chips.length)}>
           {chip}
         </View>
       ))}
@@ -34,5 +35,6 @@ export function ChipRow({ mode = 'scroll', children }) {
 const styles = StyleSheet.create((theme) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -theme.spacing.xl },
   scrollContent: { paddingHorizontal: theme.spacing.xl },
-  cell: (mode) => ({ flexGrow: mode === 'fill' ? 1 : 0 }),
+  // Chips with short labels come out equally wide. The rest of the width is for the gaps.
+  fillCell: (chipCount) => ({ flexGrow: 1, minWidth: `${Math.floor(84 / chipCount)}%` }),
 }));

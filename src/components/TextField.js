@@ -7,6 +7,8 @@ import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useAutoFocus } from './useAutoFocus';
 
+const FIGURE_KEYBOARD_TYPES = ['number-pad', 'decimal-pad', 'ascii-capable'];
+
 /**
  * `onChangeText` must store the text as typed: rewriting it interrupts Chinese input methods
  * while they compose. Normalize on submit instead.
@@ -31,6 +33,8 @@ export function TextField({
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const helpText = error || hint;
+  const isFigure =
+    Boolean(inputProps.value) && FIGURE_KEYBOARD_TYPES.includes(inputProps.keyboardType);
   const inputRef = useRef(null);
   const shouldAutoFocus = useAutoFocus(inputRef, autoFocus);
   useImperativeHandle(ref, () => inputRef.current);
@@ -66,7 +70,11 @@ export function TextField({
           placeholderTextColor={theme.colors.textSecondary}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={styles.input(editable, inputProps.textAlign ?? 'left')}
+          style={styles.input(
+            isFigure ? 'figure' : 'body',
+            editable,
+            inputProps.textAlign ?? 'left',
+          )}
           {...inputProps}
         />
         {Boolean(suffix) && (
@@ -105,12 +113,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: editable ? theme.colors.surface : theme.colors.fill,
   }),
   // No lineHeight: iOS draws a single-line input off center when it has one.
-  input: (editable, textAlign) => ({
+  input: (variant, editable, textAlign) => ({
     flex: 1,
     minWidth: 0,
     minHeight: theme.sizes.input - 2 * theme.sizes.border,
     padding: 0,
-    fontFamily: theme.typography.body.fontFamily,
+    fontFamily: theme.typography[variant].fontFamily,
     fontSize: theme.typography.body.fontSize,
     includeFontPadding: false,
     textAlign,
