@@ -18,11 +18,14 @@ export function useStoreMutation({
   const { getStoreApi, queryClient, sync } = useServices();
   const storeId = useActiveStoreId();
 
+  // A lost response or a refusal can also mean that the server's data has changed.
   async function sendWrite(variables) {
     try {
       return await mutationFn(getStoreApi(storeId), variables);
+    } catch (error) {
+      if (refreshCatalog) sync.refreshCatalog();
+      throw error;
     } finally {
-      // A lost response or a refusal can also mean that the server's data has changed.
       for (const queryKey of invalidates) {
         queryClient.invalidateQueries({ queryKey: getStoreQueryKey(storeId, queryKey) });
       }
