@@ -10,7 +10,7 @@ export default {
   atMost: 'At most {{max}}',
   priceReductionHint: 'If the customer keeps the item, enter only a refund.',
   remaining: 'Remaining allowable',
-  issue: 'Issue allowance',
+  issue: 'Issue refund',
   needsConnection: 'An allowance needs a connection.',
   confirmTitle: 'Refund {{amount}}?',
   confirmMessage: 'This issues an allowance on {{number}}. Returned items go back into stock.',

@@ -3,7 +3,7 @@ export default {
   statuses: { issued: 'Issued', voided: 'Voided' },
   uploadStates: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
   paymentMethods: { cash: 'Cash', card: 'Card', mobile: 'Mobile', transfer: 'Transfer' },
-  allowanceTotal: 'Allowance {{amount}}',
+  allowanceTotal: '{{amount}} refunded',
 
   discount: 'Discount',
   percentDiscount: 'Discount {{percent}}%',
@@ -30,7 +30,7 @@ export default {
 
   voidDeadline: 'Can be voided through {{day}}',
   voidedAt: 'Voided on {{time}}',
-  offlineWithCopy: "You're offline. Later changes may be missing.",
+  offlineWithCopy: "You're offline. This may be out of date.",
   offlineWithoutCopy:
     "This invoice's details aren't on this phone. Connect to view, print or correct it.",
   syncFailed: 'Kept on this phone, but not sent',

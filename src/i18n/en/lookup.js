@@ -12,7 +12,7 @@ export default {
   emptyHint: 'After a sale, find its invoice here to print it, void it or give an allowance.',
   scan: 'Scan invoice',
   scanHint: 'Point at the barcode or the left QR code',
-  notInvoiceCode: 'This code is not an invoice',
+  notInvoiceCode: "This code isn't an invoice",
   otherSeller: 'This invoice is from another seller',
-  notIssuedHere: '{{number}} was not issued by this store',
+  notIssuedHere: "{{number}} wasn't issued by this store",
 };

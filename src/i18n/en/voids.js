@@ -17,9 +17,9 @@ export default {
   voidAndReissue: 'Void and reissue',
   confirmTitle: 'Void {{number}}?',
   confirmMessage:
-    'The sale of {{amount}} is cancelled and its items return to stock. This cannot be undone.',
+    "The sale of {{amount}} is cancelled and its items return to stock. This can't be undone.",
   reissueMessage:
-    'The sale of {{amount}} is cancelled and its items go into the cart for a new invoice. This cannot be undone.',
+    "The sale of {{amount}} is cancelled and its items go into the cart for a new invoice. This can't be undone.",
   voided: '{{number}} voided',
   refusalTitle: "This invoice can't be voided",
   giveAllowance: 'Give an allowance',

@@ -3,7 +3,7 @@ export default {
   statuses: { issued: '已開立', voided: '已作廢' },
   uploadStates: { pending: '待上傳', uploaded: '已上傳', failed: '上傳失敗' },
   paymentMethods: { cash: '現金', card: '信用卡', mobile: '行動支付', transfer: '轉帳' },
-  allowanceTotal: '折讓 {{amount}}',
+  allowanceTotal: '已折讓 {{amount}}',
 
   discount: '折扣',
   percentDiscount: '折扣 {{percent}}%（{{payableRate}}折）',
@@ -23,7 +23,7 @@ export default {
     printCount: '列印次數',
   },
   none: '無',
-  paperless: '雲端發票',
+  paperless: '免列印',
   notPrintedYet: '尚未列印',
   printCount_other: '{{count}} 次',
 

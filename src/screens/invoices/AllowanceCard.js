@@ -22,11 +22,9 @@ export function AllowanceCard({ allowance, onPrint, onVoid }) {
     <Card>
       <Row>
         <Column flex gap="none">
-          <Text selectable variant="figureSmall">
+          <Text variant="label">{formatDateTime(at)}</Text>
+          <Text selectable variant="caption" color="textSecondary">
             {number}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {formatDateTime(at)}
           </Text>
         </Column>
         <DocumentAmount amount={-amount} status={status} uploadState={uploadState} />

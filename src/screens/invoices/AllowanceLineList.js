@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -15,12 +16,17 @@ export function AllowanceLineList({ control, lines, onSelectAll }) {
 
   return (
     <>
-      <Row wrap gap="none" justify="space-between">
-        <Text role="heading" variant="heading">
-          {t('allowances.items')}
+      <Column gap="none">
+        <Row wrap gap="none" justify="space-between">
+          <Text role="heading" variant="heading">
+            {t('allowances.items')}
+          </Text>
+          <TextButton title={t('allowances.returnAll')} onPress={onSelectAll} />
+        </Row>
+        <Text variant="small" color="textSecondary">
+          {t('allowances.priceReductionHint')}
         </Text>
-        <TextButton title={t('allowances.returnAll')} onPress={onSelectAll} />
-      </Row>
+      </Column>
       {lines.slice(0, visibleCount).map((line, index) => (
         <AllowanceLineEditor key={line.id} control={control} index={index} line={line} />
       ))}
@@ -32,9 +38,6 @@ export function AllowanceLineList({ control, lines, onSelectAll }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <Text variant="small" color="textSecondary" align="center">
-        {t('allowances.priceReductionHint')}
-      </Text>
     </>
   );
 }

@@ -11,7 +11,7 @@ import { InvoiceActions } from './InvoiceActions';
 import { InvoiceBanners } from './InvoiceBanners';
 import { InvoiceFieldsCard } from './InvoiceFieldsCard';
 import { InvoiceLoader } from './InvoiceLoader';
-import { LoadErrorBanner } from './LoadErrors';
+import { LoadErrorBanner } from './LoadErrorBanner';
 import { ReceiptCard } from './ReceiptCard';
 import { useVoidErrorCode } from './useVoidErrorCode';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useInvoice } from '../../hooks/useInvoice';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
-import { LoadErrorState } from './LoadErrors';
 
 /** Renders `children(invoice, query)`, and a loading or error screen until there is an invoice. */
 export function InvoiceLoader({ invoiceId, title, children }) {
@@ -21,7 +21,11 @@ export function InvoiceLoader({ invoiceId, title, children }) {
   return (
     <Screen title={title}>
       {Boolean(query.summary) && <InvoiceSummaryCard summary={query.summary} />}
-      <LoadErrorState query={query} offlineMessage={t('invoices.offlineWithoutCopy')} />
+      <ErrorState
+        error={query.error}
+        onRetry={query.refetch}
+        offlineMessage={t('invoices.offlineWithoutCopy')}
+      />
     </Screen>
   );
 }

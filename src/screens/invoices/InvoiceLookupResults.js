@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { List } from '../../components/List';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useInvoiceSearch } from '../../hooks/useInvoices';
 import { useQueueActions } from '../../hooks/useQueue';
 import { InvoiceRow } from './InvoiceRow';
-import { LoadErrorBanner, LoadErrorState } from './LoadErrors';
+import { LoadErrorBanner } from './LoadErrorBanner';
 
 function buildGroupRows(group, invoices) {
   const invoiceRows = invoices.map((invoice, index) => ({
@@ -83,7 +84,13 @@ function EmptyResults({ query, search }) {
   const { t } = useTranslation();
 
   if (query.error) {
-    return <LoadErrorState query={query} offlineMessage={t('lookup.offlineNoMatch')} />;
+    return (
+      <ErrorState
+        error={query.error}
+        onRetry={query.refetch}
+        offlineMessage={t('lookup.offlineNoMatch')}
+      />
+    );
   }
   if (query.isPending) return <SkeletonRows />;
   if (search) {

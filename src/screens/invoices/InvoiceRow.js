@@ -26,7 +26,7 @@ export function InvoiceRow({ invoice, onPress, showsDate = false }) {
         </Text>
         {allowanceTotal > 0 && (
           <Text variant="small" color="textSecondary">
-            {t('invoices.allowanceTotal', { amount: formatMoney(-allowanceTotal) })}
+            {t('invoices.allowanceTotal', { amount: formatMoney(allowanceTotal) })}
           </Text>
         )}
       </Column>

@@ -19,7 +19,7 @@ import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 import { useReissueInvoice } from './useReissueInvoice';
 import { useVoidReasonForm, VoidReasonField } from './VoidReasonField';
 
-const PRESET_KEYS = ['saleCancelled', 'goodsReturned', 'wrongItems', 'wrongAmount', 'wrongTaxId'];
+const PRESET_KEYS = ['saleCancelled', 'wrongItems', 'goodsReturned', 'wrongAmount', 'wrongTaxId'];
 
 function getDisabledReasonKey({ isOnline, hasReason, isProofMissing }) {
   if (!isOnline) return 'voids.needsConnection';
@@ -44,9 +44,9 @@ export function VoidInvoiceForm({ invoice, mutation }) {
   const isProofMissing = isProofPrinted && !isProofReturned;
   const disabledReasonKey = getDisabledReasonKey({ isOnline, hasReason, isProofMissing });
 
-  useSuccessEffect(mutation, () => {
+  useSuccessEffect(mutation, (voidRecord) => {
     toast.showSuccess(t('voids.voided', { number: invoice.number }));
-    if (action === 'reissue') reissueInvoice(invoice);
+    if (action === 'reissue') reissueInvoice({ ...invoice, voidRecord });
     else navigation.goBack();
   });
 
@@ -67,9 +67,6 @@ export function VoidInvoiceForm({ invoice, mutation }) {
       }
     >
       <InvoiceSummaryCard summary={toInvoiceSummary(invoice)} />
-      <Card>
-        <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
-      </Card>
       {isProofPrinted && (
         <Card padded={false}>
           <ChoiceRow
@@ -81,6 +78,9 @@ export function VoidInvoiceForm({ invoice, mutation }) {
           />
         </Card>
       )}
+      <Card>
+        <VoidReasonField form={form} presetKeys={PRESET_KEYS} />
+      </Card>
       <Dialog
         destructive
         visible={action !== null && !mutation.isSuccess}

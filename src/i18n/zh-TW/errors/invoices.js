@@ -11,11 +11,11 @@ export default {
   TOTAL_TOO_LARGE: '總計不能超過 $99,999,999',
   DISCOUNT_EXCEEDS_SUBTOTAL: '折扣不能超過小計',
   CASH_BELOW_TOTAL: '實收金額少於總計',
-  ZERO_RATE_MISMATCH: '零稅率商店須先在設定中填寫通關方式與零稅率原因。',
+  ZERO_RATE_MISMATCH: '零稅率商店須先在「設定」中填寫通關方式與零稅率原因。',
 
   TAX_ID_LENGTH: '須為 8 位數字',
   CARRIER_INVALID: '請輸入 / 加 7 碼的手機條碼，或 16 碼的自然人憑證',
-  DONATION_CODE_INVALID: '須為 3 到 7 位數字',
+  DONATION_CODE_INVALID: '須為 3 至 7 位數字',
   CARRIER_WITH_DONATION: '使用載具的發票不能捐贈',
   TAX_ID_WITH_DONATION: '有統一編號的發票不能捐贈',
   TAX_ID_WITH_CERTIFICATE: '統一編號只能搭配手機條碼',
@@ -25,7 +25,7 @@ export default {
   VOID_DEADLINE_PASSED: '已超過作廢期限，請改開折讓。',
   PROOF_NOT_RETURNED: '作廢前請先收回電子發票證明聯。',
   CASHIER_VOID_DISABLED: '本店只有店主可以作廢發票，請洽店主。',
-  CASHIER_VOID_TODAY_ONLY: '收銀員只能作廢當天的發票，請洽店主。',
+  CASHIER_VOID_TODAY_ONLY: '收銀員只能作廢當日的發票，請洽店主。',
 
   ALLOWANCE_NOT_FOUND: '本店沒有這筆折讓。',
   ALLOWANCE_VOIDED: '這筆折讓已作廢。',

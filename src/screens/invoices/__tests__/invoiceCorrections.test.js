@@ -36,7 +36,7 @@ async function openForm(buttonName, options) {
 async function interruptAllowance() {
   const app = await openForm('Allowance');
   app.fakeApi.dropResponse('*');
-  await pressButtons(app.user, ['Increase Tea', /^Issue allowance/, 'Confirm']);
+  await pressButtons(app.user, ['Increase Tea', /^Issue refund/, 'Confirm']);
   await advanceTime(FAILURE_DELAY_MS);
   app.fakeApi.clearFaults();
   return app;
@@ -143,14 +143,14 @@ test('a fractional refund is refused beside its field', async () => {
   await advanceTime();
 
   expect(screen.getAllByText('Enter a whole number')).toHaveLength(2);
-  expect(screen.getByRole('button', { name: /^Issue allowance/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Issue refund/ })).toBeDisabled();
 });
 
 test('an allowance whose response is lost succeeds once the refetched invoice has it', async () => {
   const { user, fakeApi } = await openForm('Allowance');
   fakeApi.dropResponse('POST /invoices/{id}/allowances');
 
-  await pressButtons(user, ['Increase Tea', /^Issue allowance/, 'Confirm']);
+  await pressButtons(user, ['Increase Tea', /^Issue refund/, 'Confirm']);
   await advanceTime(FAILURE_DELAY_MS);
 
   expect(screen.getByText('Refunded')).toBeOnTheScreen();
@@ -169,7 +169,7 @@ test('an allowance that is edited after a lost response reports the stored amoun
   const { user, fakeApi } = await interruptAllowance();
   fakeApi.refuse('POST /invoices/{id}/allowances', { status: 409, code: 'ID_CONFLICT' });
 
-  await pressButtons(user, ['Cancel', 'Increase Tea', /^Issue allowance/, 'Confirm', 'Cancel']);
+  await pressButtons(user, ['Cancel', 'Increase Tea', /^Issue refund/, 'Confirm', 'Cancel']);
 
   expect(screen.getByText('Allowance of $45 issued')).toBeOnTheScreen();
 });
@@ -180,7 +180,25 @@ test('"Return everything" includes the lines that are not shown yet', async () =
 
   await pressButton(user, 'Return everything');
 
-  expect(screen.getByRole('button', { name: /^Issue allowance/ })).toHaveTextContent(/\$260$/);
+  expect(screen.getByRole('button', { name: /^Issue refund/ })).toHaveTextContent(/\$260$/);
+});
+
+test('a voided allowance shows its reason on Invoice Detail', async () => {
+  const { user, fakeApi, invoice } = await openForm('Allowance');
+  await pressButtons(user, ['Increase Tea', /^Issue refund/, 'Confirm']);
+  fakeApi.respond('POST /allowances/{id}/void', ({ body }) => {
+    const [allowance] = invoice.allowances;
+    const { at, userId, shiftId } = allowance;
+    Object.assign(allowance, { status: 'voided', voidRecord: { ...body, at, userId, shiftId } });
+    return invoice;
+  });
+
+  await pressButtons(user, ['Void allowance', 'Return cancelled']);
+  await user.press(screen.getAllByRole('button', { name: 'Void' })[0]);
+  await advanceTime();
+
+  expect(screen.getByText('Return cancelled')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Void allowance' })).toBeNull();
 });
 
 test('the invoice of an online order cannot be reissued through the cart', async () => {

@@ -1,3 +1,4 @@
+import { toInvoiceSummary } from '@palmtill/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import {
@@ -81,12 +82,12 @@ test("a number that is typed into the scanner's entry box is searched", async ()
 });
 
 test.each([
-  ['a product barcode', '4710000000017', 'This code is not an invoice'],
+  ['a product barcode', '4710000000017', "This code isn't an invoice"],
   ["another seller's QR code", OTHER_SELLER_QR_CODE, 'This invoice is from another seller'],
   [
     'the same number in another period',
     '11512AB000000010042',
-    'AB00000001 was not issued by this store',
+    "AB00000001 wasn't issued by this store",
   ],
 ])('scanning %s shows a message', async (description, text, expected) => {
   await scanInLookup(text);
@@ -103,6 +104,30 @@ test('Home leaves out the invoices before its range', async () => {
 
   expect(listResultTexts()).toEqual(['AB00000002']);
 });
+
+test.each([
+  ['inside', '2027-01-02T00:00:00+08:00', true],
+  ['before', '2027-01-01T23:59:59+08:00', false],
+])(
+  "a page that ends %s Home's range (%s) loads the next one: %s",
+  async (_, issuedAt, expected) => {
+    const fakeApi = createFakeApi();
+    const invoices = [fakeApi.addInvoice(), fakeApi.addInvoice({ issuedAt })];
+    const firstPage = {
+      items: invoices.map(toInvoiceSummary),
+      nextCursor: '1798819200000-AB00000002',
+    };
+    fakeApi.respond('GET /invoices', ({ query }) =>
+      query.cursor ? { items: [], nextCursor: null } : firstPage,
+    );
+    await renderApp({ fakeApi });
+
+    fireEvent(screen.getByText('AB00000001'), 'endReached');
+    await advanceTime();
+
+    expect(fakeApi.getRequests('GET /invoices').some(({ query }) => query.cursor)).toBe(expected);
+  },
+);
 
 test('offline past midnight, Home keeps its invoices', async () => {
   await restartOffline();
