@@ -55,7 +55,9 @@ function OpenRangeValues({ range }) {
   const { t } = useTranslation();
   const blocks = useDeviceNumbers().blocks.filter((block) => block.rangeId === range.id);
   const heldCount = sumBy(blocks, (block) => block.remaining);
-  const nextNumber = range.remaining > 0 ? formatInvoiceNumber(range.prefix, range.next) : '–';
+  // `range.next` is the lowest unissued number, which another phone may hold.
+  const { next } = blocks[0] ?? range;
+  const nextNumber = range.remaining > 0 ? formatInvoiceNumber(range.prefix, next) : '–';
 
   return (
     <>

@@ -100,6 +100,16 @@ describe('E-invoice Management', () => {
     expect(screen.getByText('AB00000002')).toBeOnTheScreen();
   });
 
+  test("the next number skips another phone's block", async () => {
+    const fakeApi = createShopApi();
+    const otherPhone = await startPhone(fakeApi, { seed: 'other phone' });
+    otherPhone.runtime.stop();
+
+    await openManagement({ fakeApi });
+
+    expect(screen.getByText('AB00000051')).toBeOnTheScreen();
+  });
+
   test("Retry sends a refused queue entry and retries the server's uploads", async () => {
     const fakeApi = createShopApi();
     fakeApi.respond('GET /uploads/failed', { items: [], nextCursor: null });
