@@ -15,7 +15,7 @@ export default {
   approval: {
     title: 'Waiting for approval',
     message:
-      'Ask the operator of your Palmtill service to approve {{email}} for tax ID {{taxId}}. Until then this store cannot add numbers or upload.',
+      "Ask the operator of your Palmtill service to approve {{email}} for tax ID {{taxId}}. Until then this store can't add numbers or upload.",
   },
   uploads: {
     title: 'Uploads',
@@ -24,7 +24,7 @@ export default {
     failed: 'Failed',
     uploaded: 'Uploaded',
     retry: 'Retry now',
-    retrying: 'Sending again',
+    retrying: 'Uploading again',
     nothingToRetry: 'Nothing is waiting to upload',
     settled: 'Settled without upload',
     seeCauses: 'See why',
@@ -108,14 +108,14 @@ export default {
     chooseAnother: 'Choose another file',
     row: 'Row {{rowNumber}}',
     cell: '{{column}}: {{text}}',
-    statuses: { new: 'New', existing: 'Already added', refused: 'Not imported' },
+    statuses: { new: 'New', existing: 'Already added', refused: 'Refused' },
     nothingNew: 'This file has no new numbers for this store.',
     submit_one: 'Import {{countText}} number',
     submit_other: 'Import {{countText}} numbers',
   },
   deviceNumbers: {
     title: 'Numbers on this phone',
-    hint: 'These work offline. Reserve more before a day without network.',
+    hint: 'These work offline. Reserve more before a day without a network.',
     noneLeft: 'Reserved numbers work offline. Add numbers to the store to reserve more.',
     reserve: 'Reserve {{size}} more',
   },
@@ -126,7 +126,7 @@ export default {
     signedOut: 'Signed out',
     remaining: '{{remaining}} left',
     noNumbers: 'Holds no numbers',
-    lastSync: 'Last sync {{time}}',
+    lastSync: 'Last online {{time}}',
     signOut: 'Sign out',
     signOutLabel: 'Sign out {{name}}',
     signOutTitle: 'Sign out {{name}}?',
@@ -182,7 +182,7 @@ export default {
     allowanceTooLarge:
       "The allowances add up to more than the invoice in the government's records. Check for allowances issued elsewhere.",
     customsMarkMissing:
-      'The customs mark of this zero-rated invoice is missing. Ask the operator of your Palmtill service.',
+      'The customs clearance of this zero-rated invoice is missing. Ask the operator of your Palmtill service.',
     certificateRefused:
       'The government refused the certificate that signs your uploads. Ask the operator to renew it, then retry.',
     rangeNotAssigned:

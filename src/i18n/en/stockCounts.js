@@ -6,7 +6,7 @@ export default {
   chooseScope: 'What will you count?',
   allProducts: 'All products',
   emptyTitle: 'No stock counts yet',
-  emptyMessage: "Count what's on the shelves to correct your stock. The shop can stay open.",
+  emptyMessage: "Count what's on the shelves to correct your stock. The store can stay open.",
   progress: '{{counted}} of {{total}} counted',
   progressHint:
     'Scan each item, or tap a product to type its count. You can keep selling, and finish later.',
@@ -36,14 +36,14 @@ export default {
   countAsZeroTitle_one: 'Count {{count, number}} product as 0?',
   countAsZeroTitle_other: 'Count {{count, number}} products as 0?',
   countAsZeroMessage:
-    'Do this only if none are left in the shop. You can review the result before posting.',
+    'Do this only if none are left in the store. You can review the result before posting.',
   post: 'Post count',
   confirmTitle_one: 'Post the count of {{count, number}} product?',
   confirmTitle_other: 'Post the count of {{count, number}} products?',
   confirmMessage: 'Stock changes by the differences shown. Sales made since you counted are kept.',
   posted: 'Count posted',
   alreadyCounted: 'Already counted',
-  includedInCount: 'Stock count #{{number}} included these goods',
-  includedInDraft: 'The count in progress includes these goods',
+  includedInCount: 'Only if count #{{number}} included these goods',
+  includedInDraft: 'Only if the count in progress includes these goods',
   postedStatus: 'Posted',
 };

@@ -38,7 +38,7 @@ export default {
   },
   forget: {
     action: '移除',
-    title: '要移除 {{name}} 嗎？',
+    title: '要移除「{{name}}」嗎？',
     message: '本機仍可開立發票，但要重新配對後才能列印。',
   },
   failure: {

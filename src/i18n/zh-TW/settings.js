@@ -9,7 +9,7 @@ export default {
   lowStockThreshold: '低庫存門檻',
   lowStockSummary: '剩 {{threshold}} 件以下時提醒',
   lowStockLabel: '數量',
-  lowStockHint: '庫存等於或低於這個數量時，商品會標示為低庫存。',
+  lowStockHint: '庫存等於或低於這個數量時，商品會標示為「偏低」。',
   staffSummary: '邀請或移除收銀員',
   cashierCanVoid: '允許收銀員作廢',
   cashierCanVoidHint: '僅限當日發票',

@@ -35,7 +35,7 @@ export default {
   confirmMessage: '庫存依差異調整，盤點後的銷售照常扣除。',
   posted: '盤點已過帳',
   alreadyCounted: '盤點時已算入',
-  includedInCount: '盤點 #{{number}} 已包含這批商品',
-  includedInDraft: '進行中的盤點已包含這批商品',
+  includedInCount: '若盤點 #{{number}} 已算入這批貨，請勾選',
+  includedInDraft: '若這次盤點已算入這批貨，請勾選',
   postedStatus: '已過帳',
 };

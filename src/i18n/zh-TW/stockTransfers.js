@@ -27,7 +27,7 @@ export default {
   missingQty: '短少 {{qty}}',
   receiveItems_other: '點收 · {{count, number}} 件',
   receiveTitle_other: '要將 {{count, number}} 件商品入庫到「{{store}}」嗎？',
-  receiveMessage: '調撥單會就此結案，且無法復原。',
+  receiveMessage: '點收後調撥單即結案，無法復原。',
   missingWarning_other: '有 {{count, number}} 件未送達，將記為運送短少。',
   received: '調撥已點收',
   cancel: '取消調撥',

@@ -5,7 +5,7 @@ export default {
   name: '商店名稱',
   nameHint: '會印在發票最上方',
   taxId: '統一編號',
-  taxIdHint: '營業登記的 8 位數字',
+  taxIdHint: '稅籍登記上的 8 位數字',
   taxIdLockedHint: '已有字軌號碼，無法變更',
   taxType: '課稅別',
   taxTypes: {
@@ -15,7 +15,7 @@ export default {
   printer: '印表機',
   printerTypes: {
     none: { label: '不使用', hint: '之後可以在「設定」中配對。' },
-    bluetooth: { label: '藍牙', hint: '下一步會配對 58 mm 感熱印表機。' },
+    bluetooth: { label: '藍牙', hint: '下一步會配對 58 mm 感熱式印表機。' },
   },
   checksumTitle: '{{taxId}} 正確嗎？',
   checksumMessage: '這組統一編號未通過檢查，可能有數字打錯。新增字軌號碼後就無法再變更。',

@@ -24,5 +24,6 @@ export default {
     'Several products have this name. Start from an export, so that each row has its Palmtill ID.',
   IMPORT_ROW_IS_TOTAL: 'This is a total, not a product.',
   IMPORT_ID_INVALID: 'This ID was changed. Restore it, or leave it blank for a new product.',
-  PHOTO_PERMISSION_DENIED: 'Palmtill needs camera access to take a photo. Allow it in Settings.',
+  PHOTO_PERMISSION_DENIED:
+    "Palmtill needs camera access to take a photo. Allow it in your phone's settings.",
 };

@@ -1,7 +1,7 @@
 export default {
   SELLER_NOT_APPROVED:
     "Your account isn't approved for this tax ID yet. Ask the operator of your Palmtill service to approve it.",
-  UPLOAD_NOT_CORRECTABLE: "This invoice is no longer rejected, so it can't be corrected.",
+  UPLOAD_NOT_CORRECTABLE: "This invoice is no longer a failed upload, so it can't be corrected.",
   UPLOAD_NOT_SETTLEABLE: 'This upload has changed in the meantime. Check the list again.',
   RANGE_BRANCH_INCOMPLETE:
     '{{storeName}} is zero-rated. Enter its customs clearance and reason in its Settings first.',

@@ -1,7 +1,7 @@
 export default {
   PERIOD_INVALID: 'Choose a period',
   RANGE_PREFIX_INVALID: '2 letters required',
-  RANGE_END_BEFORE_START: "Can't be below the first number",
+  RANGE_END_BEFORE_START: "Can't be below the start number",
   RANGE_TOO_LARGE: 'At most 1,000,000 numbers at a time',
   PERIOD_ENDED: "This period has ended, so its numbers can't be changed.",
   RANGE_OVERLAP: '{{storeName}} already has some of these numbers.',

@@ -4,7 +4,7 @@ export default {
   STORE_LIMIT_REACHED: '一個帳號最多可擁有 {{maxStoreCount}} 家商店。',
   TAX_ID_LOCKED: '商店已有字軌號碼，無法變更統一編號。',
   SELLER_FIELD_REQUIRED: '開立電子發票需要營業人名稱與地址；零稅率另需通關方式與原因。',
-  QR_KEY_INVALID: '金鑰為 32 個字元，僅含 0-9 與 A-F',
+  QR_KEY_INVALID: '須為 32 碼，由 0-9 與 A-F 組成',
   EMAIL_INVALID: '請輸入一個電子郵件地址，例如 name@gmail.com',
   ALREADY_A_MEMBER: '對方已經加入這家商店。',
   ALREADY_INVITED: '已邀請過這個信箱，可以在清單中重新寄送。',
