@@ -1,6 +1,7 @@
 import { getPresetRange } from '@palmtill/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { ErrorBanner } from '../../components/ErrorBanner';
