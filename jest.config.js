@@ -55,6 +55,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With an empty cache, the first test of a file also transpiles React Native's lazy modules.
   testTimeout: 60_000,
+  // The default leaves one core free, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('domain', ['<rootDir>/domain/']),
     createNodeProject('node', NODE_DIRECTORIES),
