@@ -1,5 +1,5 @@
 export const RECENT_SALES_DAYS = 28;
-export const RESTOCK_COVERAGE_DAYS = 14;
+const RESTOCK_COVERAGE_DAYS = 14;
 
 /**
  * The quantity that keeps a product above `lowStockThreshold` for `RESTOCK_COVERAGE_DAYS`, given

@@ -101,7 +101,7 @@ export async function fetchFirstOrder(seller, preview) {
   return (await fetchPreview(seller, preview)).orders[0];
 }
 
-export async function fetchOrderInvoices(seller, { id }) {
+async function fetchOrderInvoices(seller, { id }) {
   return (await seller.client.get(`/order-imports/${id}/invoices`).expect(200)).body;
 }
 
