@@ -12,7 +12,7 @@ test('a sale appears in Reports', async ({ page, owner }) => {
   await openMenuEntry(page, 'Reports');
 
   await expect(getText(page, 'Gross profit$46')).toBeVisible();
-  await expect(getText(page, 'Tea× 2$90')).toBeVisible();
+  await expect(getText(page, 'Tea$90× 2')).toBeVisible();
 });
 
 test("the accountant's export covers the dates on screen", async ({ page, owner }) => {
