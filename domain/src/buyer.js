@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { sumBy } from './money.js';
 import { createOptionalSchema, normalizeTypedCode } from './typedText.js';
 
+export const BUYER_FIELDS = ['carrier', 'buyerTaxId', 'donationCode'];
+
 const TAX_ID_PATTERN = /^\d{8}$/;
 const TAX_ID_WEIGHTS = [1, 2, 1, 2, 1, 2, 4, 1];
 const MOBILE_BARCODE_PATTERN = /^\/[0-9A-Z+.-]{7}$/;

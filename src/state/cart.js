@@ -1,12 +1,11 @@
 import {
+  BUYER_FIELDS,
   getEnteredDiscount,
   hasExactUnitPrice,
   MAX_LINE_COUNT,
   MAX_LINE_QTY,
   sumBy,
 } from '@palmtill/domain';
-
-export const BUYER_FIELDS = ['carrier', 'buyerTaxId', 'donationCode'];
 
 /**
  * Text fields hold what was typed; `evaluateCart` parses them. `buyerFields` names the buyer fields

@@ -1,4 +1,5 @@
 import {
+  BUYER_FIELDS,
   carrierSchema,
   donationCodeSchema,
   hasValidTaxIdChecksum,
@@ -15,7 +16,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useCartActions } from '../../hooks/useCart';
-import { BUYER_FIELDS } from '../../state/cart';
 import { ScannerSheet } from '../scanner/ScannerSheet';
 import { CartTextField } from './CartTextField';
 

@@ -1,4 +1,4 @@
-import { calculateChangeDue, hasProof } from '@palmtill/domain';
+import { BUYER_FIELDS, calculateChangeDue, hasProof } from '@palmtill/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -7,7 +7,6 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { HeroAmount } from '../../components/HeroAmount';
 import { ValueRow } from '../../components/ValueRow';
 import { useCartActions, useCartEvaluation } from '../../hooks/useCart';
-import { BUYER_FIELDS } from '../../state/cart';
 import { formatMoney } from '../../utils/formatNumber';
 import { ReceiptLines } from '../invoices/ReceiptLines';
 import { CheckoutStep } from './CheckoutStep';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { buyerSchema } from '@palmtill/domain';
+import { BUYER_FIELDS, buyerSchema } from '@palmtill/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -9,7 +9,6 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { useSetOrderBuyer } from '../../hooks/useOnlineOrders';
 import { useTaxIdConfirmation } from '../../hooks/useTaxIdConfirmation';
-import { BUYER_FIELDS } from './orderGroups';
 
 export function OrderBuyerSheet({ importId, order: { orderKey, orderNumber, buyer }, onClose }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { BUYER_FIELDS } from '@palmtill/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
@@ -5,7 +6,6 @@ import { Divider } from '../../components/Divider';
 import { ValueRow } from '../../components/ValueRow';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { ReceiptLine } from '../invoices/ReceiptLine';
-import { BUYER_FIELDS } from './orderGroups';
 
 export function OrderLines({ order }) {
   const { t } = useTranslation();

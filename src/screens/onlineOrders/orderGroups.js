@@ -2,8 +2,6 @@ import { hasProof } from '@palmtill/domain';
 
 const STATUSES = ['ready', 'needsCorrection', 'faulty', 'voided', 'skipped', 'invoiced'];
 
-export const BUYER_FIELDS = ['buyerTaxId', 'carrier', 'donationCode'];
-
 /** Groups `orders` by status, in display order. */
 export function groupOrdersByStatus(orders) {
   return Object.fromEntries(
