@@ -1,10 +1,17 @@
+import { memo } from 'react';
 import { Text as NativeText, Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { resolveColor } from '../styles/themes';
 
 export const MAX_FONT_SCALE = 2;
 
-export function Text({ variant = 'body', color = 'text', align = 'left', style, ...textProps }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  style,
+  ...textProps
+}) {
   // iOS shrinks the font but not a fixed line height. If layout rounds the frame below that height,
   // no font size fits and the text collapses to 4 points.
   const hasFixedLineHeight = !(Platform.OS === 'ios' && textProps.adjustsFontSizeToFit);
@@ -18,7 +25,7 @@ export function Text({ variant = 'body', color = 'text', align = 'left', style, 
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   text: (variant, color, align, hasFixedLineHeight) => ({
