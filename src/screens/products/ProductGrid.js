@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, memo, useContext, useDeferredValue, useState } from 'react';
+import { createContext, memo, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from '../../components/Column';
@@ -69,7 +69,6 @@ const SearchableGrid = memo(function SearchableGrid({ trackedOnly, onScan }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [categoryId, setCategoryId] = useState();
-  const deferredSearchText = useDeferredValue(searchText);
   usePhotoPrefetch();
 
   function changeSearchText(text) {
@@ -89,7 +88,7 @@ const SearchableGrid = memo(function SearchableGrid({ trackedOnly, onScan }) {
         />
         <CategoryChips selectedId={categoryId} onSelect={setCategoryId} />
       </Column>
-      <TileList categoryId={categoryId} searchText={deferredSearchText} trackedOnly={trackedOnly} />
+      <TileList categoryId={categoryId} searchText={searchText} trackedOnly={trackedOnly} />
     </>
   );
 });
