@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -60,11 +61,12 @@ function AppContent({ deviceServices, i18n }) {
 
 function PreferenceEffects({ i18n }) {
   const { language, appearance } = usePreferences();
+  const colorScheme = useColorScheme();
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [i18n, language]);
-  useLayoutEffect(() => applyAppearance(appearance), [appearance]);
+  useLayoutEffect(() => applyAppearance(appearance, colorScheme), [appearance, colorScheme]);
 
   return null;
 }

@@ -6,6 +6,7 @@ import { Text } from '../../src/components/Text';
 import { Touchable } from '../../src/components/Touchable';
 import { useStableCallback } from '../../src/hooks/useStableCallback';
 import { SCAN_DEBOUNCE_MS } from '../../src/screens/scanner/scanDebouncer';
+import { typography } from '../../src/styles/typography';
 import { useSampleCodes } from './useSampleCodes';
 
 const FRAME_INTERVAL_MS = 50;
@@ -114,7 +115,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isInView ? theme.colors.primary : '#374151',
   }),
   input: {
-    ...theme.typography.caption,
+    ...typography.caption,
     flex: 1,
     minWidth: 0,
     paddingVertical: theme.spacing.xs,

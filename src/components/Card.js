@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { shadows } from '../styles/tokens';
 
 export function Card({ padded = true, gap = padded ? 'md' : 'none', style, ...viewProps }) {
   return <View style={[styles.card(padded, gap), style]} {...viewProps} />;
@@ -14,6 +15,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.divider,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.surface,
-    boxShadow: theme.shadows.card,
+    boxShadow: shadows.card,
   }),
 }));

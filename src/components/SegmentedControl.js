@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { shadows } from '../styles/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -58,5 +59,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: THUMB_INSET,
   },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: theme.radius.card - THUMB_INSET },
-  selectedThumb: { backgroundColor: theme.colors.selectedSegment, boxShadow: theme.shadows.raised },
+  selectedThumb: { backgroundColor: theme.colors.selectedSegment, boxShadow: shadows.raised },
 }));

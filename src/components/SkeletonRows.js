@@ -2,6 +2,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { typography } from '../styles/typography';
 import { Column } from './Column';
 import { GutterContext } from './GutterContext';
 import { ListCard } from './ListCard';
@@ -33,7 +34,7 @@ const styles = StyleSheet.create((theme) => ({
   row: { padding: theme.spacing.lg },
   placeholder: (width) => ({
     width,
-    height: theme.typography.small.fontSize,
+    height: typography.small.fontSize,
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.fill,
   }),

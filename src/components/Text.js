@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Text as NativeText, Platform } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { resolveColor } from '../styles/themes';
+import { typography } from '../styles/typography';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -29,8 +30,8 @@ export const Text = memo(function Text({
 
 const styles = StyleSheet.create((theme) => ({
   text: (variant, color, align, hasFixedLineHeight) => ({
-    ...theme.typography[variant],
-    lineHeight: hasFixedLineHeight ? theme.typography[variant].lineHeight : undefined,
+    ...typography[variant],
+    lineHeight: hasFixedLineHeight ? typography[variant].lineHeight : undefined,
     color: resolveColor(theme, color),
     textAlign: align,
   }),

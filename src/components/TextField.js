@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { typography } from '../styles/typography';
 import { Column } from './Column';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -118,8 +119,8 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: 0,
     minHeight: theme.sizes.input - 2 * theme.sizes.border,
     padding: 0,
-    fontFamily: theme.typography[variant].fontFamily,
-    fontSize: theme.typography.body.fontSize,
+    fontFamily: typography[variant].fontFamily,
+    fontSize: typography.body.fontSize,
     includeFontPadding: false,
     textAlign,
     color: editable ? theme.colors.text : theme.colors.textOnFill,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
-import { sizes, spacing } from '../styles/tokens';
+import { shadows, sizes, spacing } from '../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -49,7 +49,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radius.card,
     backgroundColor: theme.tones[tone].tint,
-    boxShadow: theme.shadows.floating,
+    boxShadow: shadows.floating,
   }),
   text: { flex: 1 },
 }));

@@ -34,14 +34,14 @@ export const lightPalette = {
     error: { tint: '#FEE2E2', text: '#B91C1C' },
     neutral: { tint: '#F3F4F6', text: '#4B5563' },
   },
-  categoryTones: [
-    { tint: '#D1FAE5', text: '#065F46' },
-    { tint: '#FEF3C7', text: '#92400E' },
-    { tint: '#EDE9FE', text: '#5B21B6' },
-    { tint: '#DBEAFE', text: '#1E40AF' },
-    { tint: '#FCE7F3', text: '#9D174D' },
-    { tint: '#CFFAFE', text: '#155E75' },
-  ],
+  categoryTones: {
+    green: { tint: '#D1FAE5', text: '#065F46' },
+    amber: { tint: '#FEF3C7', text: '#92400E' },
+    violet: { tint: '#EDE9FE', text: '#5B21B6' },
+    blue: { tint: '#DBEAFE', text: '#1E40AF' },
+    pink: { tint: '#FCE7F3', text: '#9D174D' },
+    cyan: { tint: '#CFFAFE', text: '#155E75' },
+  },
 };
 
 export const darkPalette = {
@@ -67,12 +67,12 @@ export const darkPalette = {
     error: { tint: '#450A0A', text: '#FCA5A5' },
     neutral: { tint: '#2E2E32', text: '#D1D5DB' },
   },
-  categoryTones: [
-    { tint: '#064E3B', text: '#6EE7B7' },
-    { tint: '#4A2F08', text: '#FCD34D' },
-    { tint: '#2E1065', text: '#C4B5FD' },
-    { tint: '#172554', text: '#93C5FD' },
-    { tint: '#500724', text: '#F9A8D4' },
-    { tint: '#083344', text: '#67E8F9' },
-  ],
+  categoryTones: {
+    green: { tint: '#064E3B', text: '#6EE7B7' },
+    amber: { tint: '#4A2F08', text: '#FCD34D' },
+    violet: { tint: '#2E1065', text: '#C4B5FD' },
+    blue: { tint: '#172554', text: '#93C5FD' },
+    pink: { tint: '#500724', text: '#F9A8D4' },
+    cyan: { tint: '#083344', text: '#67E8F9' },
+  },
 };

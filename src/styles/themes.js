@@ -1,15 +1,9 @@
 import { darkPalette, lightPalette } from './colors';
 import { radius, sizes, spacing } from './tokens';
-import { typography } from './typography';
 
-const shadows = {
-  card: '0 1px 2px rgba(0, 0, 0, 0.05)',
-  raised: '0 1px 3px rgba(0, 0, 0, 0.14)',
-  floating: '0 8px 20px rgba(0, 0, 0, 0.25)',
-};
+const sharedTokens = { spacing, radius, sizes };
 
-const sharedTokens = { spacing, radius, sizes, typography, shadows };
-
+// In a browser, a theme's strings become CSS variables and its arrays become plain objects.
 export const themes = {
   light: { ...sharedTokens, ...lightPalette, isDark: false },
   dark: { ...sharedTokens, ...darkPalette, isDark: true },

@@ -19,6 +19,12 @@ export const sizes = {
   dialogMaxWidth: 400,
 };
 
+export const shadows = {
+  card: '0 1px 2px rgba(0, 0, 0, 0.05)',
+  raised: '0 1px 3px rgba(0, 0, 0, 0.14)',
+  floating: '0 8px 20px rgba(0, 0, 0, 0.25)',
+};
+
 export const TRANSITION_DURATION_MS = 200;
 
 /** A plain style for third-party views, which do not take unistyles. */

@@ -1,13 +1,18 @@
+import { Appearance } from 'react-native';
 import { StyleSheet, UnistylesRuntime } from 'react-native-unistyles';
 import { themes } from './themes';
 
-// Themes hold arrays and font names, which cannot be expressed as CSS variables.
-StyleSheet.configure({ themes, settings: { adaptiveThemes: true, CSSVars: false } });
+function getThemeName(colorScheme) {
+  return colorScheme === 'dark' ? 'dark' : 'light';
+}
 
-/** Selects the theme for `appearance`: 'system', 'light' or 'dark'. */
-export function applyAppearance(appearance) {
-  UnistylesRuntime.setAdaptiveThemes(appearance === 'system');
-  if (appearance !== 'system') {
-    UnistylesRuntime.setTheme(appearance);
-  }
+// Not `adaptiveThemes`: in a browser, switching that setting leaves the two themes mixed.
+StyleSheet.configure({
+  themes,
+  settings: { initialTheme: getThemeName(Appearance.getColorScheme()) },
+});
+
+/** Selects the theme for `appearance`: 'light', 'dark', or 'system' for `systemColorScheme`. */
+export function applyAppearance(appearance, systemColorScheme) {
+  UnistylesRuntime.setTheme(getThemeName(appearance === 'system' ? systemColorScheme : appearance));
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { shadows } from '../../styles/tokens';
 import { formatMoney } from '../../utils/formatNumber';
 
 /** The bottom padding that keeps the end of a list clear of the bar. */
@@ -54,7 +55,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: theme.spacing.xl,
     borderRadius: theme.radius.bar,
     backgroundColor: theme.colors.cartBar,
-    boxShadow: theme.shadows.floating,
+    boxShadow: shadows.floating,
   },
   summary: { flex: 1, justifyContent: 'center', minHeight: theme.sizes.touchTarget },
   action: {

@@ -49,7 +49,8 @@ export function ProductAvatar({ product, size = 'row', previewUri }) {
 }
 
 function getTone({ tones, categoryTones }, toneIndex) {
-  return toneIndex === null ? tones.neutral : categoryTones[toneIndex % categoryTones.length];
+  const toneList = Object.values(categoryTones);
+  return toneIndex === null ? tones.neutral : toneList[toneIndex % toneList.length];
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { shadows } from '../../styles/tokens';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
 import { ProductAvatar } from './ProductAvatar';
 import { STOCK_BADGE_PROPS, useStockLevel } from './StockBadge';
@@ -73,7 +74,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: isSelected ? theme.colors.accent : theme.colors.divider,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.surface,
-    boxShadow: theme.shadows.card,
+    boxShadow: shadows.card,
   }),
   name: { flexGrow: 1, paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.xs / 2 },
   quantityBadge: {

@@ -31,7 +31,10 @@ function listTextColorPairs({ colors, tones, categoryTones }) {
       colors.onSolid,
       background,
     ]),
-    ...[...Object.values(tones), ...categoryTones].map((tone) => [tone.text, tone.tint]),
+    ...[...Object.values(tones), ...Object.values(categoryTones)].map((tone) => [
+      tone.text,
+      tone.tint,
+    ]),
   ];
 }
 
