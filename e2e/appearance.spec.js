@@ -25,10 +25,11 @@ test('a row that first appears after choosing Dark is dark', async ({ page, owne
   await expect(row).toHaveCSS('background-color', 'rgb(31, 31, 34)');
 });
 
-test('choosing Light on a dark phone recolors the icons', async ({ page, owner }) => {
+test('after a restart, a dark phone set to Light shows dark icons', async ({ page, owner }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-
   await selectAppearance(page, owner, 'Light');
+
+  await page.reload();
 
   await expect(getButton(page, 'Open menu').locator('> *')).toHaveCSS('color', 'rgb(28, 28, 30)');
 });

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
+import { Appearance } from 'react-native';
 import { createRuntime } from '../state/createRuntime';
 import { loadPreferencesStore } from '../state/preferencesStore';
+import { applyAppearance } from '../styles/unistyles';
 
 /**
  * Loads the stored state. Returns `deviceServices` extended with the runtime and the preferences,
@@ -12,8 +14,11 @@ export function useStartup(deviceServices) {
   useEffect(() => {
     const runtime = createRuntime(deviceServices);
     Promise.all([loadPreferencesStore(deviceServices), runtime.start()]).then(
-      ([preferencesStore]) =>
-        setResult({ services: { ...deviceServices, ...runtime, preferencesStore } }),
+      ([preferencesStore]) => {
+        // Views subscribe to the theme after mounting, so they would miss a change during it.
+        applyAppearance(preferencesStore.getState().appearance, Appearance.getColorScheme());
+        setResult({ services: { ...deviceServices, ...runtime, preferencesStore } });
+      },
       (error) => setResult({ error }),
     );
     return () => {
