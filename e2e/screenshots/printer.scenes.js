@@ -72,7 +72,7 @@ test('Printing an invoice', async ({ page, shop, scene }) => {
   await scene.pressButton('common.close');
   await setDevSwitch(page, 'Printer disconnects mid-job', false);
   await scene.pressButton('invoices.reprint');
-  await scene.waitForText('printer.sent');
+  await scene.waitForText('invoices.printCount', { count: 3 });
   await (await findPrintedSlips(page, /補印/)).first().waitFor();
   await scene.capturePicture('print-paper');
 });
